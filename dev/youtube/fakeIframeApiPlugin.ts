@@ -1,0 +1,28 @@
+import { buildSync } from 'esbuild';
+import type { Plugin } from 'vite';
+
+const FILE_NAME = 'fake-iframe-api.js';
+
+/** The player page loads the API as a classic script, which Vite cannot emit. */
+export function createFakeIframeApiPlugin(entryPath: string): Plugin {
+  const buildScript = () =>
+    buildSync({ entryPoints: [entryPath], bundle: true, write: false })
+      .outputFiles[0]?.text ?? '';
+
+  return {
+    name: 'fake-iframe-api',
+    configureServer(server) {
+      server.middlewares.use(`/${FILE_NAME}`, (_request, response) => {
+        response.setHeader('Content-Type', 'text/javascript; charset=utf-8');
+        response.end(buildScript());
+      });
+    },
+    generateBundle() {
+      this.emitFile({
+        type: 'asset',
+        fileName: FILE_NAME,
+        source: buildScript(),
+      });
+    },
+  };
+}
