@@ -39,27 +39,26 @@ interface TriadUsage {
 
 /** At most 84 entries, however many distinct symbols `chords` has. */
 function countTriads(chords: readonly Chord[]): TriadUsage[] {
-  const usageBySymbol = new Map<string, TriadUsage>();
-  const usageByTriad = new Map<string, TriadUsage>();
-  chords.forEach(({ symbol, root, suffix }, index) => {
-    let usage = usageBySymbol.get(symbol);
-    if (!usage) {
-      const triad = getTriad(suffix);
-      const id = root.name + triad;
-      usage = usageByTriad.get(id) ?? {
-        root,
-        triad,
-        occurrenceCount: 0,
-        bonus: 0,
-      };
-      usageByTriad.set(id, usage);
-      usageBySymbol.set(symbol, usage);
-    }
-    usage.occurrenceCount += 1;
-    usage.bonus += index === 0 ? FIRST_CHORD_BONUS : 0;
-    usage.bonus += index === chords.length - 1 ? LAST_CHORD_BONUS : 0;
+  const occurrenceCounts = new Map<Chord, number>();
+  for (const chord of chords) {
+    occurrenceCounts.set(chord, (occurrenceCounts.get(chord) ?? 0) + 1);
+  }
+  const usages = new Map<string, TriadUsage>();
+  occurrenceCounts.forEach((occurrenceCount, chord) => {
+    const { root } = chord;
+    const triad = getTriad(chord.suffix);
+    const usage = usages.get(root.name + triad) ?? {
+      root,
+      triad,
+      occurrenceCount: 0,
+      bonus: 0,
+    };
+    usages.set(root.name + triad, usage);
+    usage.occurrenceCount += occurrenceCount;
+    usage.bonus += chord === chords[0] ? FIRST_CHORD_BONUS : 0;
+    usage.bonus += chord === chords[chords.length - 1] ? LAST_CHORD_BONUS : 0;
   });
-  return [...usageByTriad.values()];
+  return [...usages.values()];
 }
 
 function scoreTonic(tonic: TriadUsage, usages: readonly TriadUsage[]): number {

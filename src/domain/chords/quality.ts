@@ -19,12 +19,11 @@ export function normalizeQuality(suffix: string): string {
 export type Triad = 'major' | 'minor' | 'diminished' | 'open';
 
 export function getTriad(suffix: string): Triad {
-  const quality = normalizeQuality(suffix);
-  if (/^(?:dim|[øØ]|m7\(?[b-]5)/.test(quality)) {
+  if (/^(?:[dD]im|[°ºoøØ]|(?:mi?n?|-)7\(?[b-]5)/.test(suffix)) {
     return 'diminished';
   }
-  if (/^m(?!a(?!dd))/.test(quality)) {
+  if (/^(?:m(?!a[j\d])|Min|-)/.test(suffix)) {
     return 'minor';
   }
-  return /sus|^5$/.test(quality) ? 'open' : 'major';
+  return /[sS]us|^[45]$/.test(suffix) ? 'open' : 'major';
 }

@@ -1,14 +1,19 @@
 import { countColumns } from './columns';
-import type { ChordSheet, LyricLine, Section } from './types';
+import { isInstrumentalLine, moveTextToChordRow } from './instrumentalLine';
+import type { ChordSheet, LyricLine, Section, SheetBlock } from './types';
 
-function formatLyricLine({ segments }: LyricLine): string[] {
+function formatLyricLine(line: LyricLine): string {
+  const segments = isInstrumentalLine(line)
+    ? moveTextToChordRow(line)
+    : line.segments;
   let chordRow = '';
   let lyricRow = '';
   // Columns by which the lyric row is longer than the chord row.
   let lyricLead = 0;
   let previousLyrics = '';
 
-  for (const { chord, annotation, lyrics } of segments) {
+  for (let index = 0; index < segments.length; index += 1) {
+    const { chord, annotation, lyrics } = segments[index]!;
     const label = chord ? chord.symbol : annotation;
     if (label !== null) {
       if (chordRow !== '' && lyricLead < 1) {
@@ -19,19 +24,26 @@ function formatLyricLine({ segments }: LyricLine): string[] {
         lyricLead = 1;
       }
       chordRow += ' '.repeat(lyricLead) + label;
-      lyricLead = -countColumns(label);
+      lyricLead = -(chord ? label.length : countColumns(label));
     }
     lyricRow += lyrics;
-    lyricLead += countColumns(lyrics);
-    previousLyrics = lyrics || previousLyrics;
+    if (index < segments.length - 1) {
+      lyricLead += countColumns(lyrics);
+      previousLyrics = lyrics || previousLyrics;
+    }
   }
-  return [chordRow, lyricRow.trimEnd()].filter(row => row !== '');
+  lyricRow = lyricRow.trimEnd();
+  return chordRow && lyricRow
+    ? `${chordRow}\n${lyricRow}`
+    : chordRow || lyricRow;
+}
+
+function formatBlock(block: SheetBlock): string {
+  return block.kind === 'tab' ? block.lines.join('\n') : formatLyricLine(block);
 }
 
 function formatSection({ heading, blocks }: Section): string {
-  const rows = blocks.flatMap(block =>
-    block.kind === 'tab' ? block.lines : formatLyricLine(block),
-  );
+  const rows = blocks.map(formatBlock);
   return (heading === null ? rows : [`[${heading}]`, ...rows]).join('\n');
 }
 

@@ -1,12 +1,13 @@
 import { countColumns, WIDE_RANGES } from './columns';
+import { isInstrumentalLine, moveTextToChordRow } from './instrumentalLine';
 import type { LyricLine, Segment } from './types';
 
 const CHORD_CHARACTER_WIDTH_EM = 0.48;
 const CHORD_GAP_EM = 0.4;
 // Lower bounds for Spectral, so that lyrics estimated to cover a chord do.
-const NARROW_CHARACTER_WIDTH_EM = 0.22;
-const COLUMN_WIDTH_EM = 0.42;
-const NARROW_CHARACTERS = /[ fijlrtIJ.,:;!'’‘|()-]/g;
+const NARROW_CHARACTER_WIDTH_EM = 0.25;
+const COLUMN_WIDTH_EM = 0.47;
+const NARROW_CHARACTERS = /[ fijlrstIJ.,:;!'’‘|()-]/g;
 
 /** Longer runs without a space may wrap anywhere, so that they stay on screen. */
 const MAX_WORD_LENGTH = 24;
@@ -52,6 +53,9 @@ function splitIntoWords(segment: Segment): [Segment, ...Segment[]] {
 
 /** Splits `line` into the units between which it may wrap. */
 export function groupSegments(line: LyricLine): Segment[][] {
+  if (isInstrumentalLine(line)) {
+    return moveTextToChordRow(line).map(segment => [segment]);
+  }
   const groups: Segment[][] = [];
   // Characters and chords in the word that the last group leaves unfinished.
   let openWordLength = 0;

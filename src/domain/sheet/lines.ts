@@ -11,11 +11,17 @@ export function isBlank(text: string): boolean {
 }
 
 export function isTabStart(line: string): boolean {
-  return line.toLowerCase() === TAB_START_MARKER;
+  return line[0] === '{' && line.toLowerCase() === TAB_START_MARKER;
 }
 
 export function isTabEnd(line: string): boolean {
   return line.toLowerCase() === TAB_END_MARKER;
+}
+
+function isolateTabMarkers(line: string): string | string[] {
+  return line.includes('{')
+    ? line.split(TAB_MARKER).filter(part => !isBlank(part))
+    : line;
 }
 
 /**
@@ -23,14 +29,10 @@ export function isTabEnd(line: string): boolean {
  * its own, wherever it was typed.
  */
 export function splitLines(text: string): string[] {
-  return text
+  const lines = text
     .replace(INVISIBLE_CHARACTER, '')
     .replace(LINE_BREAK, '\n')
     .replace(SPACE_VARIANT, ' ')
-    .split('\n')
-    .flatMap(line =>
-      line.includes('{')
-        ? line.split(TAB_MARKER).filter(part => !isBlank(part))
-        : line,
-    );
+    .split('\n');
+  return text.includes('{') ? lines.flatMap(isolateTabMarkers) : lines;
 }

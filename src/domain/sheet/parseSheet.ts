@@ -10,9 +10,6 @@ import type {
   TabBlock,
 } from './types';
 
-/** `split` puts the text between the brackets at the odd indexes. */
-const BRACKET_TEXT = /\[([^[\]]*)\]/;
-
 /** A song repeats few symbols many times, so each is parsed once. */
 type ChordCache = Map<string, Chord | null>;
 
@@ -20,24 +17,35 @@ export function parseLyricLine(
   line: string,
   chordCache: ChordCache = new Map(),
 ): LyricLine {
-  const parts = line.trimEnd().replace(/\t/g, ' ').split(BRACKET_TEXT);
-  const segments: Segment[] = parts[0]
-    ? [{ chord: null, annotation: null, lyrics: parts[0] }]
-    : [];
-  for (let index = 1; index < parts.length; index += 2) {
-    const bracketText = parts[index]!;
+  const text = line.includes('\t') ? line.replace(/\t/g, ' ') : line;
+  const parts = text.trimEnd().split('[');
+  let segment: Segment = { chord: null, annotation: null, lyrics: parts[0]! };
+  const segments = [segment];
+
+  for (let index = 1; index < parts.length; index += 1) {
+    const part = parts[index]!;
+    const closingIndex = part.indexOf(']');
+    if (closingIndex === -1) {
+      segment.lyrics += `[${part}`;
+      continue;
+    }
+    const bracketText = part.slice(0, closingIndex);
     let chord = chordCache.get(bracketText);
     if (chord === undefined) {
       chord = parseChord(bracketText);
       chordCache.set(bracketText, chord);
     }
-    segments.push({
+    segment = {
       chord,
       annotation: chord ? null : `[${bracketText}]`,
-      lyrics: parts[index + 1]!,
-    });
+      lyrics: part.slice(closingIndex + 1),
+    };
+    segments.push(segment);
   }
-  return { kind: 'line', segments };
+  return {
+    kind: 'line',
+    segments: segments[0]!.lyrics ? segments : segments.slice(1),
+  };
 }
 
 /** Accepts any text: what is not a chord, heading or tab marker is lyrics. */

@@ -2,21 +2,19 @@ import type { Chord } from '../chords/chord';
 import type { ChordSheet, LyricLine } from './types';
 
 export function getLyricLines(sheet: ChordSheet): LyricLine[] {
-  return sheet.sections.flatMap(section =>
-    section.blocks.filter(block => block.kind === 'line'),
+  const lines: LyricLine[] = [];
+  sheet.sections.forEach(section =>
+    section.blocks.forEach(block => block.kind === 'line' && lines.push(block)),
   );
+  return lines;
 }
 
 /** Every chord occurrence, in song order. */
 export function getChords(sheet: ChordSheet): Chord[] {
   const chords: Chord[] = [];
-  for (const line of getLyricLines(sheet)) {
-    for (const { chord } of line.segments) {
-      if (chord) {
-        chords.push(chord);
-      }
-    }
-  }
+  getLyricLines(sheet).forEach(line =>
+    line.segments.forEach(({ chord }) => chord && chords.push(chord)),
+  );
   return chords;
 }
 

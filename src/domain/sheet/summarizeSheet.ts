@@ -1,7 +1,8 @@
 import { parseChord, transposeChord } from '../chords/chord';
 import { isFlatKey } from '../chords/key';
 import { getLineText } from './extractLyrics';
-import { isMetadataLine, REPEAT_COUNT } from './notation';
+import { isInstrumentalLine } from './instrumentalLine';
+import { isMetadataLine } from './notation';
 import { getChords, getChordSymbols, getLyricLines } from './sheetContent';
 import type { ChordSheet, LyricLine } from './types';
 
@@ -15,20 +16,16 @@ export interface SheetSummary {
 const MAX_FIRST_LINE_LENGTH = 120;
 const MAX_CHORD_COUNT = 5;
 
-const REPEAT_COUNTS = new RegExp(REPEAT_COUNT, 'gi');
 const LEADING_LABEL = /^[^:]{1,24}:/;
+const REMARK = /\([^()]*\)/g;
 const LETTER = /\p{L}/u;
 
 function isSungLine(line: LyricLine): boolean {
   const text = getLineText(line);
-  if (!line.segments.some(segment => segment.chord)) {
-    if (LEADING_LABEL.test(text) || isMetadataLine(text)) {
-      return false;
-    }
-  }
-  return LETTER.test(
-    text.replace(LEADING_LABEL, '').replace(REPEAT_COUNTS, ''),
-  );
+  const isLyricCandidate = line.segments.some(segment => segment.chord)
+    ? !isInstrumentalLine(line)
+    : !LEADING_LABEL.test(text) && !isMetadataLine(text);
+  return isLyricCandidate && LETTER.test(text.replace(REMARK, ''));
 }
 
 function findFirstLine(sheet: ChordSheet): string {

@@ -61,10 +61,11 @@ function parseWord(word: string, column: number): ChordLineToken[] | null {
   const parts = [...word.matchAll(WORD_PART)].map(part =>
     parseToken(part[0], column + part.index),
   );
-  if (parts.every(part => part !== null)) {
+  if (parts.every(part => part !== null) && parts.some(part => part.isChord)) {
     return parts;
   }
-  return REMARK.test(word) ? [{ text: word, column, isChord: false }] : null;
+  const isInstruction = REMARK.test(word) || parts.every(part => part !== null);
+  return isInstruction ? [{ text: word, column, isChord: false }] : null;
 }
 
 /** Returns null unless `line` has unbracketed chords and no lyrics. */

@@ -26,9 +26,8 @@ const LONG_NAMES = new Map([
   ['st', 'subtitle'],
   ['a', 'artist'],
   ['c', 'comment'],
-  ['ci', 'comment'],
+  ['ci', 'comment_italic'],
   ['cb', 'comment'],
-  ['comment_italic', 'comment'],
   ['comment_box', 'comment'],
   ['highlight', 'comment'],
   ['soc', 'start_of_chorus'],
@@ -109,9 +108,10 @@ function formatDirective({ name, value }: Directive): string[] {
   ) {
     return [];
   }
-  if (name === 'comment') {
+  if (name === 'comment' || name === 'comment_italic') {
     const heading = parseHeading(value);
-    return [heading === null ? value : `[${heading}]`];
+    const isAside = name === 'comment_italic' && !value.startsWith('(');
+    return [heading ? `[${heading}]` : isAside ? `(${value})` : value];
   }
   return [
     name === 'capo' ? `Capo ${value}` : `${getDisplayName(name)}: ${value}`,

@@ -12,6 +12,8 @@ import {
 /** The units between which a chord can be inserted: bracket text or a character. */
 const LYRIC_UNIT = /\[[^[\]]*\]|[^]/gu;
 const LETTER_OR_DIGIT = /[\p{L}\d]/u;
+/** Only separates chords, which their positions in a lyric already do. */
+const PUNCTUATION = /^[,.–—-]+$/;
 
 function isLyric(line: string): boolean {
   const { segments } = parseLyricLine(line);
@@ -65,7 +67,12 @@ export function inlineChords(lines: readonly string[]): string[] {
     if (!chordLine) {
       result.push(line);
     } else if (chordLine.label === '' && isLyric(nextLine)) {
-      result.push(mergeIntoLyric(chordLine.tokens, nextLine));
+      result.push(
+        mergeIntoLyric(
+          chordLine.tokens.filter(token => !PUNCTUATION.test(token.text)),
+          nextLine,
+        ),
+      );
       index += 1;
     } else {
       // The columns of a labeled line say nothing about the lyric below it.
