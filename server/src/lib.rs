@@ -13,4 +13,6 @@ pub mod logging;
 pub mod lyrics;
 pub mod mail;
 pub mod state;
+#[cfg(test)]
+mod test_support;
 mod text;

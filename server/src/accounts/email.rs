@@ -31,3 +31,32 @@ impl From<Email> for Address {
         email.0
     }
 }
+
+#[cfg(test)]
+mod tests {
+    use proptest::prelude::*;
+
+    use super::*;
+    use crate::test_support::create_proptest_config;
+
+    proptest! {
+        #![proptest_config(create_proptest_config())]
+
+        #[test]
+        fn case_and_surrounding_whitespace_are_normalized(
+            address in "[a-zA-Z0-9+_'-]{1,20}@[a-zA-Z]{1,20}\\.com",
+            padding in "[ \t\n]{0,3}",
+        ) {
+            let email = Email::parse(&format!("{padding}{address}{padding}")).unwrap();
+
+            prop_assert_eq!(email.as_str(), address.to_lowercase());
+        }
+
+        #[test]
+        fn a_mail_header_delimiter_is_refused(
+            text in "\"?[a-z]{1,5}[\\x00\r\n <>,;:][a-z]{1,5}\"?@example\\.com|ada@\\[?ex[\\x00\r\n <>,;]ample\\.com\\]?",
+        ) {
+            prop_assert!(Email::parse(&text).is_err());
+        }
+    }
+}

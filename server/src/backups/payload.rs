@@ -67,3 +67,66 @@ fn to_invalid_payload(cause: impl ToString) -> ApiError {
     const MAX_CAUSE_LENGTH: usize = 200;
     ApiError::InvalidPayload(cause.to_string().chars().take(MAX_CAUSE_LENGTH).collect())
 }
+
+#[cfg(test)]
+mod tests {
+    use proptest::collection::vec;
+    use proptest::prelude::*;
+    use serde_json::{Value, json};
+
+    use super::*;
+    use crate::test_support::create_proptest_config;
+
+    fn generate_objects() -> impl Strategy<Value = Vec<Value>> {
+        let object = any::<(String, String)>().prop_map(|(key, text)| json!({ key: [text, {}] }));
+        vec(object, 0..5)
+    }
+
+    fn encode_payload(songs: &[Value], playlists: &[Value]) -> Vec<u8> {
+        let payload =
+            json!({ "songs": songs, "playlists": playlists, "entries": [{}], "settings": {} });
+        serde_json::to_vec(&payload).unwrap()
+    }
+
+    proptest! {
+        #![proptest_config(create_proptest_config())]
+
+        #[test]
+        fn songs_and_playlists_are_counted(songs in generate_objects(), playlists in generate_objects()) {
+            let payload = parse_payload(encode_payload(&songs, &playlists)).unwrap();
+
+            prop_assert_eq!(payload.song_count as usize, songs.len());
+            prop_assert_eq!(payload.playlist_count as usize, playlists.len());
+        }
+
+        #[test]
+        fn a_truncated_payload_is_refused(songs in generate_objects(), end: prop::sample::Index) {
+            let mut bytes = encode_payload(&songs, &[]);
+            bytes.truncate(end.index(bytes.len()));
+
+            prop_assert!(matches!(parse_payload(bytes), Err(ApiError::InvalidPayload(_))));
+        }
+
+        #[test]
+        fn a_corrupted_payload_is_refused_or_still_json(
+            songs in generate_objects(),
+            position: prop::sample::Index,
+            byte: u8,
+        ) {
+            let mut bytes = encode_payload(&songs, &[]);
+            *position.get_mut(&mut bytes) = byte;
+
+            let is_json = serde_json::from_slice::<Value>(&bytes).is_ok();
+            prop_assert!(parse_payload(bytes).is_err() || is_json);
+        }
+    }
+
+    #[test]
+    fn the_error_does_not_quote_a_long_value_in_full() {
+        let bytes = serde_json::to_vec(&json!({ "songs": "a".repeat(10_000) })).unwrap();
+
+        let error = parse_payload(bytes).err().unwrap();
+
+        assert!(error.to_string().len() < 300);
+    }
+}

@@ -92,3 +92,31 @@ fn trim_to_option(text: &str) -> Option<String> {
     let text = text.trim();
     (!text.is_empty()).then(|| text.to_owned())
 }
+
+#[cfg(test)]
+mod tests {
+    use proptest::collection::vec;
+    use proptest::prelude::*;
+
+    use super::*;
+    use crate::test_support::create_proptest_config;
+
+    const TIMESTAMPS: &str = r"(\[[0-9]{2}:[0-5][0-9]\.[0-9]{2,3}\]){0,2} ";
+    const LYRIC_LINE: &str = r"(\[Chorus\]|\[Am7\])?[\p{L}0-9:.,' ]{0,30}";
+
+    proptest! {
+        #![proptest_config(create_proptest_config())]
+
+        #[test]
+        fn stripping_timestamps_restores_the_lines(lines in vec((TIMESTAMPS, LYRIC_LINE), 0..8)) {
+            let mut synced_text = String::new();
+            let mut expected = String::new();
+            for (timestamps, line) in &lines {
+                synced_text += &format!("{}{line}\n", timestamps.trim_start());
+                expected += &format!("{line}\n");
+            }
+
+            prop_assert_eq!(strip_timestamps(&synced_text), expected);
+        }
+    }
+}
