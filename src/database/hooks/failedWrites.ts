@@ -1,0 +1,35 @@
+import { create } from 'zustand';
+
+type Write = () => Promise<void>;
+
+/** The writes that await Retry, by key. */
+export const useFailedWrites = create<Record<string, Write>>(() => ({}));
+
+/**
+ * Runs a write whose result the screen already shows. A failure is kept for
+ * Retry, until a later write with the same `key` supersedes it.
+ */
+export async function runWrite(key: string, write: Write): Promise<void> {
+  try {
+    await write();
+    discardFailedWrite(key);
+  } catch {
+    useFailedWrites.setState({ [key]: write });
+  }
+}
+
+export async function retryFailedWrites(): Promise<void> {
+  const failedWrites = Object.entries(useFailedWrites.getState());
+  await Promise.all(failedWrites.map(([key, write]) => runWrite(key, write)));
+}
+
+export function discardFailedWrite(key: string): void {
+  const { [key]: discardedWrite, ...otherWrites } = useFailedWrites.getState();
+  if (discardedWrite) {
+    useFailedWrites.setState(otherWrites, true);
+  }
+}
+
+export function discardFailedWrites(): void {
+  useFailedWrites.setState({}, true);
+}

@@ -1,0 +1,19 @@
+// Installs crypto.getRandomValues, which the uuid package needs.
+import 'react-native-get-random-values';
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import {
+  activateKeepAwake,
+  deactivateKeepAwake,
+} from '@sayem314/react-native-keep-awake';
+import type { Services } from '../services/Services';
+import { createNetInfoConnectivity } from './netInfoConnectivity';
+import { createSqliteDatabase } from './sqliteDatabase';
+
+export function createNativeServices(): Services {
+  return {
+    database: createSqliteDatabase(),
+    keyValueStore: createAsyncStorage('strumleaf'),
+    wakeLock: { acquire: activateKeepAwake, release: deactivateKeepAwake },
+    connectivity: createNetInfoConnectivity(),
+  };
+}
