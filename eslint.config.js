@@ -69,6 +69,8 @@ module.exports = [
     rules: {
       // Theme colors and measured sizes are only known at render time.
       'react-native/no-inline-styles': 'off',
+      // memo(function Name() {}) repeats the name for React's developer tools.
+      '@typescript-eslint/no-shadow': 'off',
       'react/no-unstable-nested-components': ['error', { allowAsProps: true }],
     },
   },

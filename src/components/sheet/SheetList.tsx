@@ -1,0 +1,104 @@
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+} from '@shopify/flash-list';
+import { useCallback, useMemo, type ReactNode, type RefObject } from 'react';
+import { StyleSheet, Text } from 'react-native';
+import type { ChordSheet } from '../../domain/sheet/types';
+import { spacing } from '../../theme/tokens';
+import { LyricLineView } from './LyricLineView';
+import { SectionFrame } from './SectionFrame';
+import { createSheetRows, type SheetRow } from './sheetRows';
+import { TabBlockView } from './TabBlockView';
+import { useScrollAnchor } from './useScrollAnchor';
+import { useSheetStyles } from './useSheetStyles';
+
+export type SheetListRef = FlashListRef<SheetRow>;
+
+type ListProps = Pick<
+  FlashListProps<SheetRow>,
+  'ListEmptyComponent' | 'onContentSizeChange' | 'onLayout' | 'onTouchStart'
+>;
+
+interface SheetListProps extends ListProps {
+  listRef: RefObject<SheetListRef | null>;
+  sheet: ChordSheet;
+  notes: string;
+  fontSize: number;
+  /** Puts section labels beside their section instead of above it. */
+  hasLabelColumn: boolean;
+}
+
+/** A virtualized chord sheet, with the song's notes above it. */
+export function SheetList({
+  listRef,
+  sheet,
+  notes,
+  fontSize,
+  hasLabelColumn,
+  ...listProps
+}: SheetListProps): ReactNode {
+  const sheetStyles = useSheetStyles(fontSize);
+  const rows = useMemo(() => createSheetRows(sheet), [sheet]);
+  const { recordAnchor, restoreAnchor } = useScrollAnchor(listRef);
+  const frameProps = useMemo(
+    () => ({ hasLabelColumn, fontSize, sheetStyles }),
+    [hasLabelColumn, fontSize, sheetStyles],
+  );
+  const renderRow = useCallback(
+    ({ item: row }: { item: SheetRow }) => (
+      <SectionFrame {...row} {...frameProps}>
+        {row.blocks.map((block, index) =>
+          block.kind === 'tab' ? (
+            <TabBlockView
+              // A recycled row must not keep another block's scroll offset.
+              key={`${row.sectionIndex}.${index}`}
+              block={block}
+              sheetStyles={sheetStyles}
+            />
+          ) : (
+            <LyricLineView key={index} line={block} sheetStyles={sheetStyles} />
+          ),
+        )}
+      </SectionFrame>
+    ),
+    [frameProps, sheetStyles],
+  );
+
+  return (
+    <FlashList
+      ref={listRef}
+      testID="sheet"
+      data={rows}
+      renderItem={renderRow}
+      maintainVisibleContentPosition={{ disabled: true }}
+      onScroll={recordAnchor}
+      onCommitLayoutEffect={restoreAnchor}
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={
+        notes === '' ? null : (
+          <SectionFrame
+            heading="Notes"
+            isSectionStart
+            isSectionEnd
+            {...frameProps}
+          >
+            <Text
+              allowFontScaling={false}
+              style={[sheetStyles.notes, styles.notes]}
+            >
+              {notes}
+            </Text>
+          </SectionFrame>
+        )
+      }
+      {...listProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: spacing.md, paddingBottom: spacing.xxl },
+  notes: { paddingTop: spacing.xxs },
+});
