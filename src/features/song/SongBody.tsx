@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAnimatedRef } from 'react-native-reanimated';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { FretboardDrawing } from '../../components/FretboardDrawing';
+import { SheetList, type SheetListRef } from '../../components/sheet/SheetList';
+import type { ChordSheet } from '../../domain/sheet/types';
+import type { Song } from '../../domain/song';
+import { useLayout } from '../../theme/useLayout';
+import { SongToolbar } from './SongToolbar';
+import { useAutoscroll } from './useAutoscroll';
+
+interface SongBodyProps {
+  song: Song;
+  /** The song's body at its current offset. */
+  sheet: ChordSheet;
+  isInPlaylist: boolean;
+  /** Whether a dialog or panel is drawn over the body. */
+  isCovered: boolean;
+  /** Wraps the sheet alone, without the video and the toolbar. */
+  wrapSheet: (sheet: ReactNode) => ReactNode;
+}
+
+/** Everything below the header. It is mounted anew for each song. */
+export function SongBody({ song, sheet, wrapSheet }: SongBodyProps): ReactNode {
+  const navigation = useNavigation();
+  const { isCompact } = useLayout();
+  const listRef = useAnimatedRef<SheetListRef>();
+  const autoscroll = useAutoscroll(listRef, song.scrollSpeed);
+  return (
+    <View style={styles.fill}>
+      {wrapSheet(
+        <SheetList
+          listRef={listRef}
+          sheet={sheet}
+          notes={song.notes}
+          fontSize={song.fontSize}
+          hasLabelColumn={!isCompact}
+          ListEmptyComponent={
+            <EmptyState
+              drawing={<FretboardDrawing variant="empty" />}
+              title="No lyrics or chords yet"
+              message="Type them in, or paste a chord sheet."
+            >
+              <Button
+                label="Add lyrics and chords"
+                onPress={() =>
+                  navigation.navigate('Editor', { songId: song.id })
+                }
+              />
+            </EmptyState>
+          }
+          {...autoscroll.scrollProps}
+        />,
+      )}
+      <SongToolbar
+        song={song}
+        isScrolling={autoscroll.isRunning}
+        onToggleScrolling={
+          autoscroll.isRunning ? autoscroll.stop : autoscroll.start
+        }
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

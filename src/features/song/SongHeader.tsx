@@ -1,0 +1,88 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { IconButton } from '../../components/Button';
+import { Text } from '../../components/Text';
+import type { Song } from '../../domain/song';
+import { createStylesHook } from '../../theme/ThemeProvider';
+import { spacing } from '../../theme/tokens';
+import { useLayout } from '../../theme/useLayout';
+import { TransposeControls } from './TransposeControls';
+
+interface SongHeaderProps {
+  song: Song;
+  onShowHint: () => void;
+  /** The icon buttons at the trailing edge. */
+  children: ReactNode;
+}
+
+export function SongHeader({
+  song,
+  onShowHint,
+  children,
+}: SongHeaderProps): ReactNode {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { isCompact, isShort, headerHeight } = useLayout();
+  const controls = (
+    <>
+      <TransposeControls song={song} onShowHint={onShowHint} />
+      <View style={styles.actions}>{children}</View>
+    </>
+  );
+  return (
+    <View style={styles.header}>
+      <View
+        style={[
+          styles.row,
+          {
+            minHeight: headerHeight,
+            paddingHorizontal: isCompact ? spacing.xxs : spacing.sm,
+          },
+        ]}
+      >
+        <IconButton
+          icon={ChevronLeft}
+          label="Back"
+          onPress={() => navigation.goBack()}
+        />
+        <View style={styles.titles}>
+          <Text
+            role="heading"
+            variant={isCompact || isShort ? 'heading' : 'title'}
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
+          >
+            {song.title}
+          </Text>
+          <Text
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
+          >
+            {song.author}
+          </Text>
+        </View>
+        {!isCompact && controls}
+      </View>
+      {isCompact && (
+        <View style={[styles.row, styles.secondRow]}>{controls}</View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  header: { borderBottomWidth: 1, borderColor: colors.border },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  secondRow: {
+    flexWrap: 'wrap',
+    paddingLeft: spacing.md,
+    paddingRight: spacing.xxs,
+    paddingBottom: spacing.xs,
+  },
+  titles: { flexShrink: 1, marginLeft: spacing.xxs, marginRight: spacing.lg },
+  actions: { flexDirection: 'row', marginLeft: 'auto' },
+}));

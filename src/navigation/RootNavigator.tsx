@@ -1,0 +1,34 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+import { EditorScreen } from '../features/editor/EditorScreen';
+import { StackedSettingsScreen } from '../features/settings/SettingsScreen';
+import { SongScreen } from '../features/song/SongScreen';
+import { useColors } from '../theme/ThemeProvider';
+import { HomeTabs } from './HomeTabs';
+import type { RootStackParams } from './routes';
+
+const Stack = createNativeStackNavigator<RootStackParams>();
+
+export function RootNavigator(): ReactNode {
+  const { background } = useColors();
+  const animation = useReducedMotion() ? 'none' : 'default';
+  const theme = {
+    ...DefaultTheme,
+    colors: { ...DefaultTheme.colors, background },
+  };
+  return (
+    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+        <Stack.Screen name="Home" component={HomeTabs} />
+        <Stack.Screen name="Song" component={SongScreen} />
+        <Stack.Screen name="Editor" component={EditorScreen} />
+        <Stack.Screen
+          name="StackedSettings"
+          component={StackedSettingsScreen}
+        />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,34 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { SongContent } from '../domain/song';
+
+export type HomeTabParams = {
+  Library: undefined;
+  Playlists: undefined;
+  Settings: undefined;
+};
+
+export type RootStackParams = {
+  Home: NavigatorScreenParams<HomeTabParams> | undefined;
+  Song: { songId: string; playlistId?: string };
+  Editor: {
+    /** The song to edit; a new song is created without it. */
+    songId?: string;
+    /** The start of a new song whose source is the web. */
+    importedSong?: Pick<SongContent, 'title' | 'author' | 'body'>;
+    focusedField?: 'videoUrl';
+  };
+  /** Settings on top of a song, so that Back returns to the song. */
+  StackedSettings: undefined;
+  Import: undefined;
+  Account: undefined;
+};
+
+export type RootScreenProps<Route extends keyof RootStackParams> =
+  NativeStackScreenProps<RootStackParams, Route>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootStackParams {}
+  }
+}
