@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { loadSamples } from '../samples/loadSamples';
+import type { PreviewServices } from './createPreviewServices';
+
+export function DevPanel({
+  services,
+}: {
+  services: PreviewServices;
+}): ReactNode {
+  async function loadSamplesAndReload(): Promise<void> {
+    await loadSamples(services.database);
+    location.reload();
+  }
+
+  return (
+    <details className="dev-panel">
+      <summary aria-label="Dev panel">DEV</summary>
+      <div>
+        <button onClick={loadSamplesAndReload}>Load sample songs</button>
+        <label>
+          <input
+            type="checkbox"
+            onChange={event =>
+              services.connectivity.setIsOnline(!event.target.checked)
+            }
+          />
+          Offline
+        </label>
+        <label>
+          <input
+            type="checkbox"
+            onChange={event => {
+              services.database.failures.writes = event.target.checked;
+            }}
+          />
+          Fail database writes
+        </label>
+      </div>
+    </details>
+  );
+}

@@ -1,0 +1,52 @@
+import * as indexedDb from 'idb-keyval';
+import initSqlJs from 'sql.js';
+import sqlJsWasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
+import type { KeyValueStore, Services } from '../../src/services/Services';
+import {
+  createSqlJsDatabase,
+  type SqlJsDatabase,
+} from '../fakes/createSqlJsDatabase';
+import { FakeConnectivity } from '../fakes/FakeConnectivity';
+import { FakeWakeLock } from '../fakes/FakeWakeLock';
+
+const DATABASE_FILE_KEY = 'strumleaf.db';
+
+export interface PreviewServices extends Services {
+  database: SqlJsDatabase;
+  connectivity: FakeConnectivity;
+  wakeLock: FakeWakeLock;
+}
+
+const localStorageStore: KeyValueStore = {
+  getItem: async key => localStorage.getItem(key),
+  setItem: async (key, value) => localStorage.setItem(key, value),
+  removeItem: async key => localStorage.removeItem(key),
+};
+
+export function saveDatabaseFile(database: SqlJsDatabase): Promise<void> {
+  return indexedDb.set(DATABASE_FILE_KEY, database.exportFile());
+}
+
+async function openIndexedDbDatabase(): Promise<SqlJsDatabase> {
+  const [sqlJs, file] = await Promise.all([
+    initSqlJs({ locateFile: () => sqlJsWasmUrl }),
+    indexedDb.get<Uint8Array>(DATABASE_FILE_KEY),
+  ]);
+  return createSqlJsDatabase(new sqlJs.Database(file), saveDatabaseFile);
+}
+
+function createBrowserConnectivity(): FakeConnectivity {
+  const connectivity = new FakeConnectivity();
+  window.addEventListener('online', () => connectivity.setIsOnline(true));
+  window.addEventListener('offline', () => connectivity.setIsOnline(false));
+  return connectivity;
+}
+
+export async function createPreviewServices(): Promise<PreviewServices> {
+  return {
+    database: await openIndexedDbDatabase(),
+    keyValueStore: localStorageStore,
+    wakeLock: new FakeWakeLock(),
+    connectivity: createBrowserConnectivity(),
+  };
+}

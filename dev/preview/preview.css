@@ -1,0 +1,73 @@
+@font-face {
+  font-family: 'CMUSerif-Roman';
+  src: url('../../assets/fonts/CMUSerif-Roman.ttf');
+}
+
+@font-face {
+  font-family: 'Spectral-Regular';
+  src: url('../../assets/fonts/Spectral-Regular.ttf');
+}
+
+@font-face {
+  font-family: 'IBMPlexMono-Regular';
+  src: url('../../assets/fonts/IBMPlexMono-Regular.ttf');
+}
+
+@font-face {
+  font-family: 'IBMPlexMono-SemiBold';
+  src: url('../../assets/fonts/IBMPlexMono-SemiBold.ttf');
+}
+
+html,
+body,
+#app {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+  overscroll-behavior: none;
+  color-scheme: light dark;
+}
+
+#app {
+  display: flex;
+}
+
+/* A phone draws no focus ring around a text field. */
+#app input,
+#app textarea {
+  outline: none;
+}
+
+/* Without this the browser takes a drag for scrolling. */
+[role='slider'],
+[data-testid$='-handle'] {
+  touch-action: none;
+}
+
+.dev-panel {
+  position: fixed;
+  top: 0;
+  left: 50%;
+  z-index: 10000;
+  transform: translateX(-50%);
+  font: 13px system-ui;
+  color: #fff;
+  background: #444;
+}
+
+.dev-panel summary {
+  padding: 0 8px;
+  font-size: 9px;
+  text-align: center;
+  list-style: none;
+  cursor: pointer;
+}
+
+.dev-panel > div {
+  display: grid;
+  gap: 10px;
+  width: 280px;
+  max-height: 80vh;
+  padding: 12px;
+  overflow: auto;
+}

@@ -1,0 +1,28 @@
+import initSqlJs from 'sql.js';
+import { createSqlJsDatabase } from '../dev/fakes/createSqlJsDatabase';
+import { FakeConnectivity } from '../dev/fakes/FakeConnectivity';
+import { FakeKeyValueStore } from '../dev/fakes/FakeKeyValueStore';
+import { FakeWakeLock } from '../dev/fakes/FakeWakeLock';
+import { seedArchive, type ArchiveSeed } from '../dev/seedArchive';
+
+/** An in-memory database, empty or with the contents of `file`. */
+export async function openTestDatabase(file?: Uint8Array) {
+  const sqlJs = await initSqlJs();
+  return createSqlJsDatabase(new sqlJs.Database(file));
+}
+
+export async function createTestArchive(seed: ArchiveSeed = {}) {
+  const database = await openTestDatabase();
+  return { database, songs: await seedArchive(database, seed) };
+}
+
+export async function createTestServices(seed: ArchiveSeed = {}) {
+  const { database, songs } = await createTestArchive(seed);
+  const services = {
+    database,
+    keyValueStore: new FakeKeyValueStore(),
+    wakeLock: new FakeWakeLock(),
+    connectivity: new FakeConnectivity(),
+  };
+  return { services, songs };
+}
