@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { EditorScreen } from '../features/editor/EditorScreen';
+import { FontLicensesScreen } from '../features/settings/FontLicensesScreen';
 import { StackedSettingsScreen } from '../features/settings/SettingsScreen';
 import { SongScreen } from '../features/song/SongScreen';
 import { useColors } from '../theme/ThemeProvider';
@@ -28,6 +29,7 @@ export function RootNavigator(): ReactNode {
           name="StackedSettings"
           component={StackedSettingsScreen}
         />
+        <Stack.Screen name="FontLicenses" component={FontLicensesScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

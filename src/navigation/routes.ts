@@ -20,6 +20,7 @@ export type RootStackParams = {
   };
   /** Settings on top of a song, so that Back returns to the song. */
   StackedSettings: undefined;
+  FontLicenses: undefined;
   Import: undefined;
   Account: undefined;
 };

@@ -11,6 +11,7 @@ import { TabTitle } from '../../components/TabTitle';
 import { useSettings } from '../../database/hooks/useSettings';
 import { spacing } from '../../theme/tokens';
 import { useLayout } from '../../theme/useLayout';
+import { AboutSection } from './AboutSection';
 import { PlayableChordsSection } from './PlayableChordsSection';
 import { SongDefaultsSection } from './SongDefaultsSection';
 
@@ -44,6 +45,7 @@ function SettingsContent(): ReactNode {
           onPress={() => navigation.navigate('Account')}
         />
       </LabeledSection>
+      <AboutSection />
     </ScrollView>
   );
 }
