@@ -3,6 +3,7 @@ import { createSqlJsDatabase } from '../dev/fakes/createSqlJsDatabase';
 import { FakeConnectivity } from '../dev/fakes/FakeConnectivity';
 import { FakeKeyValueStore } from '../dev/fakes/FakeKeyValueStore';
 import { FakeWakeLock } from '../dev/fakes/FakeWakeLock';
+import { FakeWebView } from '../dev/fakes/FakeWebView';
 import { seedArchive, type ArchiveSeed } from '../dev/seedArchive';
 
 /** An in-memory database, empty or with the contents of `file`. */
@@ -23,6 +24,8 @@ export async function createTestServices(seed: ArchiveSeed = {}) {
     keyValueStore: new FakeKeyValueStore(),
     wakeLock: new FakeWakeLock(),
     connectivity: new FakeConnectivity(),
+    WebView: FakeWebView,
+    iframeApiUrl: 'https://example.com/iframe_api',
   };
   return { services, songs };
 }

@@ -1,6 +1,10 @@
 import type { ReactNode } from 'react';
 import { loadSamples } from '../samples/loadSamples';
 import type { PreviewServices } from './createPreviewServices';
+import {
+  checkUsesRealIframeApi,
+  setUsesRealIframeApi,
+} from './iframeApiSetting';
 
 export function DevPanel({
   services,
@@ -34,6 +38,14 @@ export function DevPanel({
             }}
           />
           Fail database writes
+        </label>
+        <label>
+          <input
+            type="checkbox"
+            defaultChecked={checkUsesRealIframeApi()}
+            onChange={event => setUsesRealIframeApi(event.target.checked)}
+          />
+          Play videos from YouTube (reloads)
         </label>
       </div>
     </details>

@@ -8,6 +8,8 @@ import {
 } from '../fakes/createSqlJsDatabase';
 import { FakeConnectivity } from '../fakes/FakeConnectivity';
 import { FakeWakeLock } from '../fakes/FakeWakeLock';
+import { getIframeApiUrl } from './iframeApiSetting';
+import { IframeWebView } from './IframeWebView';
 
 const DATABASE_FILE_KEY = 'strumleaf.db';
 
@@ -48,5 +50,7 @@ export async function createPreviewServices(): Promise<PreviewServices> {
     keyValueStore: localStorageStore,
     wakeLock: new FakeWakeLock(),
     connectivity: createBrowserConnectivity(),
+    WebView: IframeWebView,
+    iframeApiUrl: getIframeApiUrl(),
   };
 }

@@ -1,5 +1,6 @@
 import { transformAsync } from '@babel/core';
 import { defineConfig, type Plugin } from 'vite';
+import { createFakeIframeApiPlugin } from '../youtube/fakeIframeApiPlugin.mts';
 
 const WORKLET_SOURCE =
   /(\/src\/(components|features)|\/node_modules\/react-native-(reanimated|worklets|gesture-handler|draggable-flatlist))\/.*\.[jt]sx?$/;
@@ -41,7 +42,7 @@ export default defineConfig(({ mode }) => {
   };
   const extensions = [...EXTENSIONS.map(name => `.web${name}`), ...EXTENSIONS];
   return {
-    plugins: [workletsPlugin],
+    plugins: [workletsPlugin, createFakeIframeApiPlugin()],
     define,
     oxc: { jsx: { runtime: 'automatic' } },
     resolve: { alias: { 'react-native': 'react-native-web' }, extensions },

@@ -1,9 +1,19 @@
+import { createVideoStudy } from '../../src/domain/video/videoStudy';
 import type { SongSeed } from '../seedArchive';
 
 export const HOUSE_OF_THE_RISING_SUN: SongSeed = {
   title: 'House of the Rising Sun',
   author: 'Traditional',
   fontSize: 22,
+  // The ID is made up: the stand-in player shows its generated clip for any ID.
+  videoUrl: 'https://youtu.be/sample_clip',
+  videoStudy: {
+    ...createVideoStudy(0),
+    syncPoints: [0, 9, 39, 69, 99].map((timeSeconds, sectionIndex) => ({
+      sectionIndex,
+      timeSeconds,
+    })),
+  },
   body: `[Intro]
 {tab}
 e|-------0-----|-------0-----|-------2-----|-------1-----|

@@ -5,7 +5,9 @@ import {
   activateKeepAwake,
   deactivateKeepAwake,
 } from '@sayem314/react-native-keep-awake';
+import { WebView } from 'react-native-webview';
 import type { Services } from '../services/Services';
+import { YOUTUBE_IFRAME_API_URL } from '../services/WebView';
 import { createNetInfoConnectivity } from './netInfoConnectivity';
 import { createSqliteDatabase } from './sqliteDatabase';
 
@@ -15,5 +17,7 @@ export function createNativeServices(): Services {
     keyValueStore: createAsyncStorage('strumleaf'),
     wakeLock: { acquire: activateKeepAwake, release: deactivateKeepAwake },
     connectivity: createNetInfoConnectivity(),
+    WebView,
+    iframeApiUrl: YOUTUBE_IFRAME_API_URL,
   };
 }

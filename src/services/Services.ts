@@ -1,5 +1,6 @@
 import { createContext, useContext } from 'react';
 import type { Database } from './Database';
+import type { WebViewComponent } from './WebView';
 
 export interface KeyValueStore {
   getItem(key: string): Promise<string | null>;
@@ -25,6 +26,9 @@ export interface Services {
   keyValueStore: KeyValueStore;
   wakeLock: WakeLock;
   connectivity: Connectivity;
+  WebView: WebViewComponent;
+  /** The script that the video player's page loads. */
+  iframeApiUrl: string;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

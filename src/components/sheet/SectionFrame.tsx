@@ -15,7 +15,16 @@ interface SectionFrameProps {
   hasLabelColumn: boolean;
   fontSize: number;
   sheetStyles: SheetStyles;
+  isHighlighted?: boolean;
+  /** Touch targets that follow the label. */
+  labelAccessory?: ReactNode;
+  /** Covers the row, except for `labelAccessory`. */
+  overlay?: ReactNode;
   children: ReactNode;
+}
+
+export interface SectionRowProps extends SectionFrameProps {
+  sectionIndex: number;
 }
 
 /** The label and the vertical rule around one row of a section. */
@@ -26,16 +35,22 @@ export function SectionFrame({
   hasLabelColumn,
   fontSize,
   sheetStyles,
+  isHighlighted = false,
+  labelAccessory,
+  overlay,
   children,
 }: SectionFrameProps): ReactNode {
   const styles = useStyles();
+  const accessory = isSectionStart && labelAccessory;
   const label = isSectionStart && heading !== null && (
     <Text
       role="heading"
       allowFontScaling={false}
       style={[
         sheetStyles.label,
-        hasLabelColumn ? styles.labelBeside : styles.labelAbove,
+        styles.label,
+        hasLabelColumn ? styles.labelBeside : !accessory && styles.labelAbove,
+        isHighlighted && styles.highlightedLabel,
       ]}
     >
       {heading}
@@ -49,7 +64,17 @@ export function SectionFrame({
         isSectionEnd && styles.sectionGap,
       ]}
     >
-      {hasLabelColumn ? <View style={styles.labelColumn}>{label}</View> : label}
+      <View
+        style={[
+          styles.labelArea,
+          hasLabelColumn
+            ? styles.labelColumn
+            : [styles.labelRow, !!accessory && styles.rowWithAccessory],
+        ]}
+      >
+        {label}
+        {accessory}
+      </View>
       <View
         style={[
           styles.content,
@@ -59,7 +84,11 @@ export function SectionFrame({
         ]}
       >
         {children}
+        {isHighlighted && (
+          <View testID="section-highlight" style={styles.highlight} />
+        )}
       </View>
+      {overlay}
     </View>
   );
 }
@@ -77,6 +106,20 @@ const useStyles = createStylesHook(colors => ({
     alignItems: 'flex-end',
     paddingLeft: spacing.xs,
     paddingRight: spacing.md,
+  },
+  labelArea: { zIndex: 1, pointerEvents: 'box-none' },
+  labelRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
+  // The touch targets extend into the gap between sections.
+  rowWithAccessory: { marginTop: -spacing.md, marginBottom: -spacing.xxs },
+  label: { flexShrink: 1, pointerEvents: 'none' },
+  highlightedLabel: { color: colors.text },
+  highlight: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: -1,
+    width: 2,
+    backgroundColor: colors.accent,
   },
   labelBeside: {
     maxWidth: sizes.labelColumn - spacing.lg,

@@ -3,12 +3,18 @@ import {
   type FlashListProps,
   type FlashListRef,
 } from '@shopify/flash-list';
-import { useCallback, useMemo, type ReactNode, type RefObject } from 'react';
+import {
+  useCallback,
+  useMemo,
+  type ComponentType,
+  type ReactNode,
+  type RefObject,
+} from 'react';
 import { StyleSheet, Text } from 'react-native';
 import type { ChordSheet } from '../../domain/sheet/types';
 import { spacing } from '../../theme/tokens';
 import { LyricLineView } from './LyricLineView';
-import { SectionFrame } from './SectionFrame';
+import { SectionFrame, type SectionRowProps } from './SectionFrame';
 import { createSheetRows, type SheetRow } from './sheetRows';
 import { TabBlockView } from './TabBlockView';
 import { useScrollAnchor } from './useScrollAnchor';
@@ -18,7 +24,11 @@ export type SheetListRef = FlashListRef<SheetRow>;
 
 type ListProps = Pick<
   FlashListProps<SheetRow>,
-  'ListEmptyComponent' | 'onContentSizeChange' | 'onLayout' | 'onTouchStart'
+  | 'ListEmptyComponent'
+  | 'onContentSizeChange'
+  | 'onLayout'
+  | 'onScrollBeginDrag'
+  | 'onTouchStart'
 >;
 
 interface SheetListProps extends ListProps {
@@ -28,6 +38,8 @@ interface SheetListProps extends ListProps {
   fontSize: number;
   /** Puts section labels beside their section instead of above it. */
   hasLabelColumn: boolean;
+  /** Replaces `SectionFrame` around the rows of the song's sections. */
+  RowFrame?: ComponentType<SectionRowProps>;
 }
 
 /** A virtualized chord sheet, with the song's notes above it. */
@@ -37,6 +49,7 @@ export function SheetList({
   notes,
   fontSize,
   hasLabelColumn,
+  RowFrame = SectionFrame,
   ...listProps
 }: SheetListProps): ReactNode {
   const sheetStyles = useSheetStyles(fontSize);
@@ -48,7 +61,7 @@ export function SheetList({
   );
   const renderRow = useCallback(
     ({ item: row }: { item: SheetRow }) => (
-      <SectionFrame {...row} {...frameProps}>
+      <RowFrame {...row} {...frameProps}>
         {row.blocks.map((block, index) =>
           block.kind === 'tab' ? (
             <TabBlockView
@@ -61,9 +74,9 @@ export function SheetList({
             <LyricLineView key={index} line={block} sheetStyles={sheetStyles} />
           ),
         )}
-      </SectionFrame>
+      </RowFrame>
     ),
-    [frameProps, sheetStyles],
+    [RowFrame, frameProps, sheetStyles],
   );
 
   return (

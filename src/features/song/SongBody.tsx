@@ -9,6 +9,15 @@ import { SheetList, type SheetListRef } from '../../components/sheet/SheetList';
 import type { ChordSheet } from '../../domain/sheet/types';
 import type { Song } from '../../domain/song';
 import { useLayout } from '../../theme/useLayout';
+import { useSongVideoSession } from '../video/session/useSongVideoSession';
+import { VideoSessionContext } from '../video/session/VideoSessionContext';
+import { ResumeScrollSyncButton } from '../video/sheet/ResumeScrollSyncButton';
+import { SyncedSectionFrame } from '../video/sheet/SyncedSectionFrame';
+import {
+  useAutoscrollExclusion,
+  useScrollSync,
+} from '../video/sheet/useScrollSync';
+import { VideoDock } from '../video/VideoDock';
 import { SongToolbar } from './SongToolbar';
 import { useAutoscroll } from './useAutoscroll';
 
@@ -24,45 +33,91 @@ interface SongBodyProps {
 }
 
 /** Everything below the header. It is mounted anew for each song. */
-export function SongBody({ song, sheet, wrapSheet }: SongBodyProps): ReactNode {
+export function SongBody({
+  song,
+  sheet,
+  isInPlaylist,
+  isCovered,
+  wrapSheet,
+}: SongBodyProps): ReactNode {
   const navigation = useNavigation();
   const { isCompact } = useLayout();
   const listRef = useAnimatedRef<SheetListRef>();
   const autoscroll = useAutoscroll(listRef, song.scrollSpeed);
-  return (
-    <View style={styles.fill}>
-      {wrapSheet(
-        <SheetList
-          listRef={listRef}
-          sheet={sheet}
-          notes={song.notes}
-          fontSize={song.fontSize}
-          hasLabelColumn={!isCompact}
-          ListEmptyComponent={
-            <EmptyState
-              drawing={<FretboardDrawing variant="empty" />}
-              title="No lyrics or chords yet"
-              message="Type them in, or paste a chord sheet."
-            >
-              <Button
-                label="Add lyrics and chords"
-                onPress={() =>
-                  navigation.navigate('Editor', { songId: song.id })
-                }
-              />
-            </EmptyState>
-          }
-          {...autoscroll.scrollProps}
-        />,
-      )}
+  const session = useSongVideoSession(song);
+  useScrollSync(session, listRef);
+  useAutoscrollExclusion(session, autoscroll.isRunning, autoscroll.stop);
+
+  function handleSheetTouch(): void {
+    autoscroll.stop();
+    session?.setState({ isScrollSyncSuspended: true });
+  }
+
+  const renderSheet = (isNarrow: boolean) => (
+    <>
+      <View style={styles.fill}>
+        {wrapSheet(
+          <SheetList
+            listRef={listRef}
+            sheet={sheet}
+            notes={song.notes}
+            fontSize={song.fontSize}
+            hasLabelColumn={!isNarrow}
+            RowFrame={session ? SyncedSectionFrame : undefined}
+            ListEmptyComponent={
+              <EmptyState
+                drawing={<FretboardDrawing variant="empty" />}
+                title="No lyrics or chords yet"
+                message="Type them in, or paste a chord sheet."
+              >
+                <Button
+                  label="Add lyrics and chords"
+                  onPress={() =>
+                    navigation.navigate('Editor', { songId: song.id })
+                  }
+                />
+              </EmptyState>
+            }
+            {...autoscroll.scrollProps}
+            onTouchStart={handleSheetTouch}
+            onScrollBeginDrag={handleSheetTouch}
+          />,
+        )}
+        {session && <ResumeScrollSyncButton />}
+      </View>
       <SongToolbar
         song={song}
+        isCompact={isNarrow}
         isScrolling={autoscroll.isRunning}
         onToggleScrolling={
           autoscroll.isRunning ? autoscroll.stop : autoscroll.start
         }
       />
-    </View>
+    </>
+  );
+
+  if (session === null) {
+    return <View style={styles.fill}>{renderSheet(isCompact)}</View>;
+  }
+  return (
+    <VideoSessionContext key={session.videoId} value={session}>
+      <VideoDock
+        sections={sheet.sections}
+        transpose={song.transpose}
+        isInPlaylist={isInPlaylist}
+        isCovered={isCovered}
+        isAutoscrolling={autoscroll.isRunning}
+        onStopAutoscroll={autoscroll.stop}
+        onEditLink={() =>
+          navigation.navigate('Editor', {
+            songId: song.id,
+            focusedField: 'videoUrl',
+          })
+        }
+      >
+        {isBesideDock => renderSheet(isCompact || isBesideDock)}
+      </VideoDock>
+    </VideoSessionContext>
   );
 }
 

@@ -17,10 +17,13 @@ import { useLayout } from '../../theme/useLayout';
 
 function ToolbarSlider({
   caption,
+  isCompact,
   ...sliderProps
-}: ComponentProps<typeof Slider> & { caption: string }): ReactNode {
+}: ComponentProps<typeof Slider> & {
+  caption: string;
+  isCompact: boolean;
+}): ReactNode {
   const styles = useStyles();
-  const { isCompact } = useLayout();
   const textProps = { 'aria-hidden': true, maxFontSizeMultiplier: 1.3 };
   if (isCompact) {
     return (
@@ -47,17 +50,20 @@ function ToolbarSlider({
 
 interface SongToolbarProps {
   song: Song;
+  /** Puts each caption above its slider. */
+  isCompact: boolean;
   isScrolling: boolean;
   onToggleScrolling: () => void;
 }
 
 export function SongToolbar({
   song,
+  isCompact,
   isScrolling,
   onToggleScrolling,
 }: SongToolbarProps): ReactNode {
   const styles = useStyles();
-  const { isCompact, isShort, gutter } = useLayout();
+  const { isShort, gutter } = useLayout();
   const updatePreferences = useUpdateSongPreferences(song.id);
   return (
     <View
@@ -65,13 +71,14 @@ export function SongToolbar({
         styles.toolbar,
         {
           gap: isCompact ? spacing.md : spacing.xl,
-          paddingHorizontal: gutter,
+          paddingHorizontal: isCompact ? spacing.md : gutter,
           paddingVertical: isShort ? spacing.xxs : spacing.xs + 2,
         },
       ]}
     >
       <ToolbarSlider
         caption="Size"
+        isCompact={isCompact}
         label="Font size"
         range={FONT_SIZE_RANGE}
         value={song.fontSize}
@@ -79,6 +86,7 @@ export function SongToolbar({
       />
       <ToolbarSlider
         caption="Scroll"
+        isCompact={isCompact}
         label="Scroll speed"
         range={SCROLL_SPEED_RANGE}
         value={song.scrollSpeed}

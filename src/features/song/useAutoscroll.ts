@@ -24,7 +24,6 @@ export interface Autoscroll {
   scrollProps: {
     onLayout: (event: LayoutChangeEvent) => void;
     onContentSizeChange: (width: number, height: number) => void;
-    onTouchStart: () => void;
   };
 }
 
@@ -96,7 +95,6 @@ export function useAutoscroll(
     scrollProps: {
       onLayout: event => viewportHeight.set(event.nativeEvent.layout.height),
       onContentSizeChange: (_width, height) => contentHeight.set(height),
-      onTouchStart: stop,
     },
   };
 }

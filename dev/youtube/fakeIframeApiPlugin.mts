@@ -1,12 +1,13 @@
 import { buildSync } from 'esbuild';
 import type { Plugin } from 'vite';
 
+const ENTRY_PATH = 'dev/youtube/iframeApi.ts';
 const FILE_NAME = 'fake-iframe-api.js';
 
 /** The player page loads the API as a classic script, which Vite cannot emit. */
-export function createFakeIframeApiPlugin(entryPath: string): Plugin {
+export function createFakeIframeApiPlugin(): Plugin {
   const buildScript = () =>
-    buildSync({ entryPoints: [entryPath], bundle: true, write: false })
+    buildSync({ entryPoints: [ENTRY_PATH], bundle: true, write: false })
       .outputFiles[0]?.text ?? '';
 
   return {

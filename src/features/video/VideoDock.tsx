@@ -1,0 +1,146 @@
+import { useState, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import type { Section } from '../../domain/sheet/types';
+import { formatCapoHint } from '../../domain/video/formatCapoHint';
+import { createStylesHook } from '../../theme/ThemeProvider';
+import { spacing } from '../../theme/tokens';
+import { useLayout } from '../../theme/useLayout';
+import { CollapsedBar } from './dock/CollapsedBar';
+import { DEFAULT_PLAYER_HEIGHT, getDockLayout } from './dock/dockLayout';
+import { PlayerArea } from './dock/PlayerArea';
+import { ProblemNotice } from './dock/ProblemNotice';
+import { useDockPreferences } from './dock/useDockPreferences';
+import {
+  useShouldMountPlayer,
+  useVideoProblem,
+} from './dock/usePlayerLifecycle';
+import { StudyPanel } from './panels/StudyPanel';
+import { retryLoad } from './session/playerConnection';
+import { useVideoSession } from './session/VideoSessionContext';
+
+/** The sheet keeps this height however large the dock is, including the toolbar. */
+const MIN_SHEET_HEIGHT = 140;
+
+interface VideoDockProps {
+  sections: Section[];
+  transpose: number;
+  isInPlaylist: boolean;
+  isCovered: boolean;
+  isAutoscrolling: boolean;
+  onStopAutoscroll: () => void;
+  onEditLink: () => void;
+  /** Renders the sheet. `isNarrow` is true when the dock is beside it. */
+  children: (isNarrow: boolean) => ReactNode;
+}
+
+/** Lays out the video above the sheet, or beside it in a short window. */
+export function VideoDock({
+  sections,
+  transpose,
+  isInPlaylist,
+  isCovered,
+  isAutoscrolling,
+  onStopAutoscroll,
+  onEditLink,
+  children,
+}: VideoDockProps): ReactNode {
+  const styles = useStyles();
+  const session = useVideoSession();
+  const window = useWindowDimensions();
+  const [measuredWidth, setMeasuredWidth] = useState<number | null>(null);
+  const [preferences, updatePreferences] = useDockPreferences();
+  const collapsedKey = isInPlaylist ? 'isCollapsedInPlaylist' : 'isCollapsed';
+  const isCollapsed = preferences?.[collapsedKey];
+  const layout = getDockLayout({
+    availableWidth: measuredWidth ?? window.width,
+    windowHeight: window.height,
+    isShortWindow: useLayout().isShort,
+    preferredPlayerHeight: preferences?.playerHeight ?? DEFAULT_PLAYER_HEIGHT,
+  });
+
+  // A change of height would move the line being read, so during autoscroll
+  // the dock keeps its shape and only its content changes.
+  const problem = useVideoProblem();
+  const [isBanner, setIsBanner] = useState(problem !== null);
+  const [bannerHeight, setBannerHeight] = useState<number>();
+  if (!isAutoscrolling && isBanner !== (problem !== null)) {
+    setIsBanner(problem !== null);
+  }
+
+  const isExpanded = isCollapsed === false && !isBanner;
+  const isSidebar = isExpanded && layout.arrangement === 'sidebar';
+  const shouldMountPlayer = useShouldMountPlayer(
+    isExpanded && problem === null,
+    isCovered,
+  );
+  const capoHint = formatCapoHint(transpose);
+  const panel = (
+    <StudyPanel
+      sections={sections}
+      arrangement={layout.arrangement}
+      capoHint={capoHint}
+    />
+  );
+  const noticeProps = {
+    problem,
+    onEditLink,
+    onRetry: () => {
+      onStopAutoscroll();
+      retryLoad(session);
+    },
+  };
+
+  return (
+    <View
+      style={[styles.container, isSidebar && styles.row]}
+      onLayout={event => setMeasuredWidth(event.nativeEvent.layout.width)}
+    >
+      <View
+        testID="video-dock"
+        style={[styles.dock, isSidebar ? styles.sidebar : styles.top]}
+      >
+        {isCollapsed && (
+          <CollapsedBar
+            isOffline={problem === 'offline'}
+            onExpand={() => updatePreferences({ [collapsedKey]: false })}
+          />
+        )}
+        {isCollapsed === false && isBanner && (
+          <View
+            style={isAutoscrolling && { height: bannerHeight }}
+            onLayout={event => setBannerHeight(event.nativeEvent.layout.height)}
+          >
+            <ProblemNotice {...noticeProps} style={styles.banner} />
+          </View>
+        )}
+        <PlayerArea
+          layout={layout}
+          isExpanded={isExpanded}
+          shouldMountPlayer={shouldMountPlayer}
+          capoHint={capoHint}
+          panel={isSidebar ? null : panel}
+          notice={
+            problem && <ProblemNotice {...noticeProps} style={styles.banner} />
+          }
+          onCollapse={() => updatePreferences({ [collapsedKey]: true })}
+          onResize={playerHeight => updatePreferences({ playerHeight })}
+        />
+      </View>
+      <View style={styles.sheet}>
+        {isSidebar && problem === null && panel}
+        {children(isSidebar)}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  container: { flex: 1 },
+  row: { flexDirection: 'row' },
+  // The resize handle's touch target overlaps the sheet.
+  dock: { zIndex: 1, borderColor: colors.border },
+  top: { flexShrink: 1, borderBottomWidth: 1 },
+  sidebar: { borderRightWidth: 1 },
+  banner: { flexGrow: 1, gap: spacing.sm },
+  sheet: { flex: 1, minHeight: MIN_SHEET_HEIGHT },
+}));

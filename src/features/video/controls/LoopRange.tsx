@@ -1,0 +1,116 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  type SharedValue,
+} from 'react-native-reanimated';
+import { Text } from '../../../components/Text';
+import { formatPreciseTime } from '../../../domain/video/formatTime';
+import type { LoopBoundary } from '../../../domain/video/loop';
+import type { Loop } from '../../../domain/video/videoStudy';
+import { createStylesHook } from '../../../theme/ThemeProvider';
+import { sizes, spacing } from '../../../theme/tokens';
+import { dragLoopBoundary } from '../session/loopActions';
+import { useVideoSession } from '../session/VideoSessionContext';
+import { getAdjustableProps } from './getAdjustableProps';
+import type { TimelineDrag } from './useTimelineGesture';
+
+const RANGE_HEIGHT = 24;
+const BOUNDARY_WIDTH = 2;
+const LABEL_WIDTH = 20;
+
+interface LoopRangeProps {
+  /** With equal boundaries, only A has been set. */
+  loop: Loop;
+  durationSeconds: number;
+  pixelsPerSecond: number;
+  drag: SharedValue<TimelineDrag | null>;
+}
+
+export function LoopRange({
+  loop,
+  durationSeconds,
+  pixelsPerSecond,
+  drag,
+}: LoopRangeProps): ReactNode {
+  const styles = useStyles();
+  const session = useVideoSession();
+  const extentStyle = useAnimatedStyle(() => {
+    const dragged = drag.get();
+    const start =
+      dragged?.target === 'startSeconds'
+        ? Math.min(dragged.timeSeconds, loop.endSeconds)
+        : loop.startSeconds;
+    const end =
+      dragged?.target === 'endSeconds'
+        ? Math.max(dragged.timeSeconds, loop.startSeconds)
+        : loop.endSeconds;
+    return {
+      left: Math.min(start, durationSeconds) * pixelsPerSecond,
+      width:
+        Math.max(0, Math.min(end, durationSeconds) - start) * pixelsPerSecond,
+    };
+  });
+
+  const renderBoundary = (
+    boundary: LoopBoundary,
+    letter: string,
+    label: string,
+  ) => (
+    <View
+      style={[styles.boundary, styles[boundary]]}
+      {...getAdjustableProps(
+        {
+          label,
+          min: 0,
+          max: durationSeconds,
+          now: loop[boundary],
+          text: formatPreciseTime(loop[boundary]),
+        },
+        direction =>
+          dragLoopBoundary(session, boundary, loop[boundary] + direction),
+      )}
+    >
+      <Text
+        variant="label"
+        color="accent"
+        allowFontScaling={false}
+        style={styles.letter}
+      >
+        {letter}
+      </Text>
+    </View>
+  );
+
+  return (
+    <Animated.View style={[styles.range, extentStyle]}>
+      {renderBoundary('startSeconds', 'A', 'Loop start')}
+      {loop.endSeconds > loop.startSeconds &&
+        renderBoundary('endSeconds', 'B', 'Loop end')}
+    </Animated.View>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  range: {
+    position: 'absolute',
+    top: (sizes.touchTarget - RANGE_HEIGHT) / 2,
+    height: RANGE_HEIGHT,
+    backgroundColor: colors.accentSurface,
+  },
+  boundary: {
+    position: 'absolute',
+    width: LABEL_WIDTH,
+    height: RANGE_HEIGHT,
+    borderColor: colors.accent,
+  },
+  startSeconds: {
+    left: BOUNDARY_WIDTH / 2 - LABEL_WIDTH,
+    borderRightWidth: BOUNDARY_WIDTH,
+  },
+  endSeconds: {
+    right: BOUNDARY_WIDTH / 2 - LABEL_WIDTH,
+    borderLeftWidth: BOUNDARY_WIDTH,
+  },
+  letter: { marginTop: -spacing.xs, textAlign: 'center', letterSpacing: 0 },
+}));

@@ -1,0 +1,120 @@
+import { useLayoutEffect, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+} from 'react-native-reanimated';
+import { spacing } from '../../../theme/tokens';
+import { CompactControls } from '../controls/CompactControls';
+import { WideControls } from '../controls/WideControls';
+import { PlayerWebView } from '../player/PlayerWebView';
+import { useVideoState } from '../session/VideoSessionContext';
+import {
+  COMPACT_CONTROLS_HEIGHT,
+  MIN_PLAYER_SIZE,
+  PLAYER_ASPECT_RATIO,
+  type DockLayout,
+} from './dockLayout';
+import { ResizeHandle } from './ResizeHandle';
+
+interface PlayerAreaProps {
+  layout: DockLayout;
+  /** When false, the area has no height but keeps a mounted player. */
+  isExpanded: boolean;
+  shouldMountPlayer: boolean;
+  capoHint: string | null;
+  panel: ReactNode;
+  /** Replaces the content of an expanded area without changing its size. */
+  notice: ReactNode;
+  onCollapse: () => void;
+  onResize: (playerHeight: number) => void;
+}
+
+/** The player keeps one position in this tree, because moving a WebView reloads it. */
+export function PlayerArea({
+  layout,
+  isExpanded,
+  shouldMountPlayer,
+  capoHint,
+  panel,
+  notice,
+  onCollapse,
+  onResize,
+}: PlayerAreaProps): ReactNode {
+  const { arrangement, playerHeight, maxPlayerWidth } = layout;
+  const mountKey = useVideoState(state => state.mountKey);
+  const animatedHeight = useSharedValue(playerHeight);
+  useLayoutEffect(
+    () => animatedHeight.set(playerHeight),
+    [animatedHeight, playerHeight, arrangement],
+  );
+  const frameStyle = useAnimatedStyle(() => ({
+    height: animatedHeight.get(),
+    width:
+      arrangement === 'stack'
+        ? '100%'
+        : Math.min(
+            maxPlayerWidth,
+            Math.ceil(animatedHeight.get() * PLAYER_ASPECT_RATIO),
+          ),
+  }));
+  const isVisible = isExpanded && !notice;
+
+  return (
+    <View style={isExpanded ? styles.shrinkable : styles.collapsed}>
+      <View
+        aria-hidden={!isVisible}
+        style={[styles.shrinkable, !isVisible && styles.invisible]}
+      >
+        <View style={styles[arrangement]}>
+          <Animated.View
+            testID="video-player"
+            style={[
+              styles.frame,
+              arrangement === 'stack' && styles.shrinkable,
+              frameStyle,
+            ]}
+          >
+            {shouldMountPlayer && <PlayerWebView key={mountKey} />}
+          </Animated.View>
+          {isExpanded &&
+            (arrangement === 'row' ? (
+              <WideControls capoHint={capoHint} onCollapse={onCollapse} />
+            ) : (
+              <CompactControls onCollapse={onCollapse} />
+            ))}
+        </View>
+        {isExpanded && panel}
+        {isExpanded && arrangement !== 'sidebar' && (
+          <ResizeHandle
+            layout={layout}
+            animatedHeight={animatedHeight}
+            onResize={onResize}
+          />
+        )}
+      </View>
+      {isExpanded && notice && (
+        <View style={StyleSheet.absoluteFill}>{notice}</View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  shrinkable: { flexShrink: 1 },
+  collapsed: { height: 0, overflow: 'hidden' },
+  invisible: { opacity: 0, pointerEvents: 'none' },
+  frame: { minHeight: MIN_PLAYER_SIZE, backgroundColor: 'black' },
+  row: {
+    flexDirection: 'row',
+    gap: spacing.md,
+    paddingTop: spacing.md,
+    paddingHorizontal: spacing.md,
+  },
+  // The player gives up its height before the panel below it has to scroll.
+  stack: {
+    flexShrink: 1000,
+    minHeight: MIN_PLAYER_SIZE + COMPACT_CONTROLS_HEIGHT,
+  },
+  sidebar: {},
+});

@@ -1,0 +1,23 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import type { RootScreenProps } from '../../../navigation/routes';
+
+/** A song reached within a playlist has no transition, and so no event. */
+const TRANSITION_TIMEOUT_MS = 500;
+
+/** Creating a WebView during the screen's transition makes it drop frames. */
+export function useHasTransitionEnded(): boolean {
+  const navigation = useNavigation<RootScreenProps<'Song'>['navigation']>();
+  const [hasEnded, setHasEnded] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setHasEnded(true), TRANSITION_TIMEOUT_MS);
+    const unsubscribe = navigation.addListener('transitionEnd', () =>
+      setHasEnded(true),
+    );
+    return () => {
+      clearTimeout(timer);
+      unsubscribe();
+    };
+  }, [navigation]);
+  return hasEnded;
+}
