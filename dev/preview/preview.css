@@ -38,6 +38,11 @@ body,
   outline: none;
 }
 
+/* On a phone a multiline field grows with its text. */
+#app textarea {
+  field-sizing: content;
+}
+
 /* Without this the browser takes a drag for scrolling. */
 [role='slider'],
 [data-testid$='-handle'] {

@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
+import { DraftRecoveryPrompt } from '../features/editor/DraftRecoveryPrompt';
 import { EditorScreen } from '../features/editor/EditorScreen';
 import { FontLicensesScreen } from '../features/settings/FontLicensesScreen';
 import { StackedSettingsScreen } from '../features/settings/SettingsScreen';
@@ -31,6 +32,7 @@ export function RootNavigator(): ReactNode {
         />
         <Stack.Screen name="FontLicenses" component={FontLicensesScreen} />
       </Stack.Navigator>
+      <DraftRecoveryPrompt />
     </NavigationContainer>
   );
 }
