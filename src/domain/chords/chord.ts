@@ -38,7 +38,7 @@ export function parseChord(text: string): Chord | null {
     return null;
   }
   // The bundled fonts have no glyphs for U+266D and U+266F.
-  const symbol = text.trim().replace(/♭/g, 'b').replace(/♯/g, '#');
+  const symbol = text.trim().replaceAll('♭', 'b').replaceAll('♯', '#');
   const isParenthesized = symbol.startsWith('(') && symbol.endsWith(')');
   const match = CHORD_PATTERN.exec(
     isParenthesized ? symbol.slice(1, -1) : symbol,

@@ -20,7 +20,7 @@ export function toPitchClass(semitones: number): number {
 
 /** `name` is a letter from A to G with an optional `#` or `b`. */
 export function parseNote(name: string): Note {
-  const natural = SHARP_NOTE_NAMES.findIndex(letter => letter === name[0]);
+  const natural = (SHARP_NOTE_NAMES as readonly string[]).indexOf(name[0]!);
   const accidental = Number(name[1] === '#') - Number(name[1] === 'b');
   return { name, pitchClass: toPitchClass(natural + accidental) };
 }

@@ -17,35 +17,39 @@ export function parseLyricLine(
   line: string,
   chordCache: ChordCache = new Map(),
 ): LyricLine {
-  const text = line.includes('\t') ? line.replace(/\t/g, ' ') : line;
-  const parts = text.trimEnd().split('[');
-  let segment: Segment = { chord: null, annotation: null, lyrics: parts[0]! };
-  const segments = [segment];
+  const text = (
+    line.includes('\t') ? line.replace(/\t/g, ' ') : line
+  ).trimEnd();
+  const segments: Segment[] = [];
+  let chord: Chord | null | undefined = null;
+  let annotation: string | null = null;
+  let lyricsIndex = 0;
 
-  for (let index = 1; index < parts.length; index += 1) {
-    const part = parts[index]!;
-    const closingIndex = part.indexOf(']');
+  while (true) {
+    const nextIndex = text.indexOf('[', lyricsIndex);
+    const closingIndex = nextIndex === -1 ? -1 : text.indexOf(']', nextIndex);
     if (closingIndex === -1) {
-      segment.lyrics += `[${part}`;
-      continue;
+      segments.push({ chord, annotation, lyrics: text.slice(lyricsIndex) });
+      return { kind: 'line', segments };
     }
-    const bracketText = part.slice(0, closingIndex);
-    let chord = chordCache.get(bracketText);
+    // In `[C home [D]`, the unclosed bracket is lyrics.
+    const openingIndex = text.lastIndexOf('[', closingIndex);
+    if (openingIndex > 0) {
+      segments.push({
+        chord,
+        annotation,
+        lyrics: text.slice(lyricsIndex, openingIndex),
+      });
+    }
+    const bracketText = text.slice(openingIndex + 1, closingIndex);
+    chord = chordCache.get(bracketText);
     if (chord === undefined) {
       chord = parseChord(bracketText);
       chordCache.set(bracketText, chord);
     }
-    segment = {
-      chord,
-      annotation: chord ? null : `[${bracketText}]`,
-      lyrics: part.slice(closingIndex + 1),
-    };
-    segments.push(segment);
+    annotation = chord ? null : `[${bracketText}]`;
+    lyricsIndex = closingIndex + 1;
   }
-  return {
-    kind: 'line',
-    segments: segments[0]!.lyrics ? segments : segments.slice(1),
-  };
 }
 
 /** Accepts any text: what is not a chord, heading or tab marker is lyrics. */

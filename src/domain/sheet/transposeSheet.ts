@@ -9,16 +9,17 @@ export function transposeSheet(sheet: ChordSheet, offset: number): ChordSheet {
     return sheet;
   }
   const usesFlats = isFlatKey(getChords(sheet));
-  const transposedBySymbol = new Map<string, Chord>();
+  // The parser shares one object among the occurrences of a chord.
+  const transposedChords = new Map<Chord, Chord>();
 
   function transposeSegment(segment: Segment): Segment {
     if (!segment.chord) {
       return segment;
     }
-    let chord = transposedBySymbol.get(segment.chord.symbol);
+    let chord = transposedChords.get(segment.chord);
     if (!chord) {
       chord = transposeChord(segment.chord, offset, usesFlats);
-      transposedBySymbol.set(segment.chord.symbol, chord);
+      transposedChords.set(segment.chord, chord);
     }
     return { chord, annotation: null, lyrics: segment.lyrics };
   }
