@@ -32,8 +32,9 @@ const MIGRATIONS: readonly (readonly string[])[] = [
       body TEXT NOT NULL
     )`,
     // docid is songs.row_id. The columns hold tokens that the app has already
-    // folded, so the default tokenizer only has to split at spaces.
-    'CREATE VIRTUAL TABLE song_search USING fts4 (title, author, lyrics, notes, matchinfo=fts3)',
+    // folded, so the default tokenizer only has to split at spaces. The prefix
+    // indexes serve the short queries that match most of the archive.
+    'CREATE VIRTUAL TABLE song_search USING fts4 (title, author, lyrics, notes, matchinfo=fts3, prefix="1,2,3")',
     `CREATE TABLE playlists (
       id TEXT PRIMARY KEY,
       name TEXT NOT NULL,

@@ -45,6 +45,10 @@ export function createUnindexStatement(songId: string): SqlStatement {
   ];
 }
 
+function parseRowIds(list: string | null | undefined): number[] {
+  return JSON.parse(`[${list ?? ''}]`);
+}
+
 /** Returns the row IDs of all matching songs: title matches first, then in library order. */
 export async function findMatchingRowIds(
   database: Database,
@@ -55,17 +59,26 @@ export async function findMatchingRowIds(
     return [];
   }
   const matchExpression = terms.map(term => `${term}*`).join(' ');
-  // One concatenated value crosses the native bridge faster than thousands of rows.
-  const [row] = await database.queryRows<{ rowIds: string | null }>(
-    `SELECT group_concat(row_id) AS rowIds FROM (
-      SELECT row_id FROM songs
-      WHERE row_id IN (SELECT docid FROM song_search WHERE song_search MATCH ?1)
-      ORDER BY row_id IN (SELECT docid FROM song_search WHERE title MATCH ?1) DESC,
-        author_sort_key, title_sort_key
-    )`,
+  // Concatenated values cross the native bridge faster than thousands of rows.
+  // The unary plus makes SQLite walk the sorted index instead of sorting the matches.
+  const [row] = await database.queryRows<
+    Record<'anyColumn' | 'title', string | null>
+  >(
+    `SELECT
+      (SELECT group_concat(row_id) FROM (
+        SELECT row_id FROM songs WHERE deleted_at IS NULL
+          AND +row_id IN (SELECT docid FROM song_search WHERE song_search MATCH ?1)
+        ORDER BY author_sort_key, title_sort_key
+      )) AS anyColumn,
+      (SELECT group_concat(docid) FROM song_search WHERE title MATCH ?1) AS title`,
     [matchExpression],
   );
-  return row?.rowIds ? row.rowIds.split(',').map(Number) : [];
+  const rowIds = parseRowIds(row?.anyColumn);
+  const titleRowIds = new Set(parseRowIds(row?.title));
+  return [
+    ...rowIds.filter(rowId => titleRowIds.has(rowId)),
+    ...rowIds.filter(rowId => !titleRowIds.has(rowId)),
+  ];
 }
 
 function createResult(

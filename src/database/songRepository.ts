@@ -163,11 +163,12 @@ export async function getSong(
 export async function listSongSummaries(
   database: Database,
   limit: number = NO_LIMIT,
+  offset: number = 0,
 ): Promise<SongSummary[]> {
   const rows = await database.queryRows<SummaryRow>(
     `SELECT ${SUMMARY_COLUMNS} FROM songs WHERE deleted_at IS NULL
-      ORDER BY author_sort_key, title_sort_key LIMIT ?`,
-    [limit],
+      ORDER BY author_sort_key, title_sort_key LIMIT ? OFFSET ?`,
+    [limit, offset],
   );
   return rows.map(parseSummaryRow);
 }

@@ -5,13 +5,28 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import type { SongSummary } from '../../domain/song';
+import type { Database } from '../../services/Database';
 import { useServices } from '../../services/Services';
 import { listSongSummaries } from '../songRepository';
 import { LISTS_KEY } from './queryClient';
 
 /** Enough rows to fill the tallest window. */
 const FIRST_PAGE_SIZE = 40;
+const PAGE_SIZE = 500;
 const ALL_SONGS_KEY = [LISTS_KEY, 'songs'];
+
+async function readAllPages(database: Database): Promise<SongSummary[]> {
+  const songs: SongSummary[] = [];
+  for (;;) {
+    const page = await listSongSummaries(database, PAGE_SIZE, songs.length);
+    songs.push(...page);
+    if (page.length < PAGE_SIZE) {
+      return songs;
+    }
+    // Yields, so that rendering and touches are not blocked by a large archive.
+    await new Promise<void>(resolve => setTimeout(resolve));
+  }
+}
 
 /**
  * Lists all songs in library order. The first page is read on its own, so the
@@ -31,11 +46,7 @@ export function useSongSummaries(): UseQueryResult<SongSummary[]> {
   });
   const allSongs = useQuery({
     queryKey: ALL_SONGS_KEY,
-    queryFn: async () => {
-      // Lets the first page paint before the long read starts.
-      await new Promise(resolve => requestAnimationFrame(resolve));
-      return listSongSummaries(database);
-    },
+    queryFn: () => readAllPages(database),
     enabled: hasAllSongs || firstPage.isSuccess,
     structuralSharing: false,
     subscribed,
