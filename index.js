@@ -1,4 +1,6 @@
+import { apiUrl } from './app.json';
+import { parseReleaseApiUrl } from './src/api/parseReleaseApiUrl';
 import { createNativeServices } from './src/native/createNativeServices';
 import { registerApp } from './src/registerApp';
 
-registerApp(createNativeServices());
+registerApp(createNativeServices(parseReleaseApiUrl(apiUrl)));

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { loadSamples } from '../samples/loadSamples';
+import { BillingControls } from './BillingControls';
 import type { PreviewServices } from './createPreviewServices';
 import {
   checkUsesRealIframeApi,
@@ -47,6 +48,7 @@ export function DevPanel({
           />
           Play videos from YouTube (reloads)
         </label>
+        <BillingControls billing={services.billing} />
       </div>
     </details>
   );

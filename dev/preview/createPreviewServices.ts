@@ -2,10 +2,12 @@ import * as indexedDb from 'idb-keyval';
 import initSqlJs from 'sql.js';
 import sqlJsWasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
 import type { KeyValueStore, Services } from '../../src/services/Services';
+import { createOnlineServices } from '../fakes/createOnlineServices';
 import {
   createSqlJsDatabase,
   type SqlJsDatabase,
 } from '../fakes/createSqlJsDatabase';
+import type { FakeBilling } from '../fakes/FakeBilling';
 import { FakeConnectivity } from '../fakes/FakeConnectivity';
 import { FakeWakeLock } from '../fakes/FakeWakeLock';
 import { getIframeApiUrl } from './iframeApiSetting';
@@ -17,6 +19,7 @@ export interface PreviewServices extends Services {
   database: SqlJsDatabase;
   connectivity: FakeConnectivity;
   wakeLock: FakeWakeLock;
+  billing: FakeBilling;
 }
 
 const localStorageStore: KeyValueStore = {
@@ -45,12 +48,15 @@ function createBrowserConnectivity(): FakeConnectivity {
 }
 
 export async function createPreviewServices(): Promise<PreviewServices> {
+  const connectivity = createBrowserConnectivity();
   return {
     database: await openIndexedDbDatabase(),
     keyValueStore: localStorageStore,
     wakeLock: new FakeWakeLock(),
-    connectivity: createBrowserConnectivity(),
     WebView: IframeWebView,
     iframeApiUrl: getIframeApiUrl(),
+    connectivity,
+    ...createOnlineServices(connectivity, localStorageStore),
+    deviceName: 'Browser preview',
   };
 }

@@ -1,4 +1,6 @@
 import { createContext, useContext } from 'react';
+import type { ApiClient } from './ApiClient';
+import type { Billing } from './Billing';
 import type { Database } from './Database';
 import type { WebViewComponent } from './WebView';
 
@@ -20,6 +22,13 @@ export interface Connectivity {
   subscribe(listener: (isOnline: boolean) => void): () => void;
 }
 
+/** Keeps the bearer token in the platform's keystore. */
+export interface TokenStore {
+  getToken(): Promise<string | null>;
+  setToken(token: string): Promise<void>;
+  clearToken(): Promise<void>;
+}
+
 /** Everything that the app needs from its platform. An entry point supplies it. */
 export interface Services {
   database: Database;
@@ -29,6 +38,11 @@ export interface Services {
   WebView: WebViewComponent;
   /** The script that the video player's page loads. */
   iframeApiUrl: string;
+  api: ApiClient;
+  billing: Billing;
+  tokenStore: TokenStore;
+  /** Shown with the backups that this device writes. */
+  deviceName: string;
 }
 
 export const ServicesContext = createContext<Services | null>(null);
