@@ -7,6 +7,7 @@ import {
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 import { createQueryClient } from './database/hooks/queryClient';
+import { SessionProvider } from './features/account/session/SessionProvider';
 import { ArchiveGate } from './features/shell/ArchiveGate';
 import { ErrorBoundary } from './features/shell/ErrorBoundary';
 import { FailedWriteBanner } from './features/shell/FailedWriteBanner';
@@ -27,7 +28,9 @@ export function App({ services }: { services: Services }): ReactNode {
               <StatusBar barStyle={barStyle} />
               <ErrorBoundary>
                 <ArchiveGate>
-                  <RootNavigator />
+                  <SessionProvider>
+                    <RootNavigator />
+                  </SessionProvider>
                   <FailedWriteBanner />
                 </ArchiveGate>
               </ErrorBoundary>

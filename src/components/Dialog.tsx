@@ -23,13 +23,20 @@ export type CloseDialog = (onHidden?: () => void) => void;
 
 interface DialogProps {
   label: string;
+  /** Whether the backdrop and the system's back action close the dialog. */
+  isDismissible?: boolean;
   /** Called once the dialog is hidden; the owner then unmounts it. */
   onClose: () => void;
   children: (close: CloseDialog) => ReactNode;
 }
 
 /** A bottom sheet on compact windows and a centered dialog otherwise. It opens on mount. */
-export function Dialog({ label, onClose, children }: DialogProps): ReactNode {
+export function Dialog({
+  label,
+  isDismissible = true,
+  onClose,
+  children,
+}: DialogProps): ReactNode {
   const styles = useStyles();
   const { isCompact } = useLayout();
   const { width, height } = useWindowDimensions();
@@ -40,12 +47,17 @@ export function Dialog({ label, onClose, children }: DialogProps): ReactNode {
   );
   const close: CloseDialog = onHidden =>
     setClosing(current => current ?? { onHidden });
+  const dismiss = (): void => {
+    if (isDismissible) {
+      close();
+    }
+  };
 
   return (
     <Modal
       isVisible={closing === null}
-      onBackdropPress={() => close()}
-      onBackButtonPress={() => close()}
+      onBackdropPress={dismiss}
+      onBackButtonPress={dismiss}
       onModalHide={() => {
         onClose();
         closing?.onHidden?.();
@@ -72,7 +84,7 @@ export function Dialog({ label, onClose, children }: DialogProps): ReactNode {
       >
         <View
           aria-label={label}
-          onAccessibilityEscape={() => close()}
+          onAccessibilityEscape={dismiss}
           style={[styles.panel, isCompact ? styles.sheet : styles.dialog]}
         >
           <ScrollView

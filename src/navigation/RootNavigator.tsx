@@ -2,8 +2,10 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
+import { AccountScreen } from '../features/account/AccountScreen';
 import { DraftRecoveryPrompt } from '../features/editor/DraftRecoveryPrompt';
 import { EditorScreen } from '../features/editor/EditorScreen';
+import { ImportScreen } from '../features/import/ImportScreen';
 import { FontLicensesScreen } from '../features/settings/FontLicensesScreen';
 import { StackedSettingsScreen } from '../features/settings/SettingsScreen';
 import { SongScreen } from '../features/song/SongScreen';
@@ -30,6 +32,8 @@ export function RootNavigator(): ReactNode {
           name="StackedSettings"
           component={StackedSettingsScreen}
         />
+        <Stack.Screen name="Import" component={ImportScreen} />
+        <Stack.Screen name="Account" component={AccountScreen} />
         <Stack.Screen name="FontLicenses" component={FontLicensesScreen} />
       </Stack.Navigator>
       <DraftRecoveryPrompt />

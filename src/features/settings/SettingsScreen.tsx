@@ -1,9 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { ErrorState } from '../../components/ErrorState';
 import { LabeledSection } from '../../components/LabeledSection';
-import { LinkRow } from '../../components/LinkRow';
 import { LoadingState } from '../../components/LoadingState';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -11,12 +9,12 @@ import { TabTitle } from '../../components/TabTitle';
 import { useSettings } from '../../database/hooks/useSettings';
 import { spacing } from '../../theme/tokens';
 import { useLayout } from '../../theme/useLayout';
+import { AccountSettingsRow } from '../account/AccountSettingsRow';
 import { AboutSection } from './AboutSection';
 import { PlayableChordsSection } from './PlayableChordsSection';
 import { SongDefaultsSection } from './SongDefaultsSection';
 
 function SettingsContent(): ReactNode {
-  const navigation = useNavigation();
   const { isCompact, gutter } = useLayout();
   const settings = useSettings();
   if (settings.isPending) {
@@ -40,10 +38,7 @@ function SettingsContent(): ReactNode {
       <PlayableChordsSection selectedChords={settings.data.playableChords} />
       <SongDefaultsSection settings={settings.data} />
       <LabeledSection label="Backup">
-        <LinkRow
-          title="Account & Backup"
-          onPress={() => navigation.navigate('Account')}
-        />
+        <AccountSettingsRow />
       </LabeledSection>
       <AboutSection />
     </ScrollView>
