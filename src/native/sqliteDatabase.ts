@@ -6,12 +6,16 @@ interface Connection extends SQLiteDatabase {
   sqlBatch(statements: [string, SqlValue[]][]): Promise<unknown>;
 }
 
+// Android's backup rules name this file. On iOS the default location is
+// excluded from device backups.
+const DATABASE_FILE = { name: 'strumleaf.db', location: 'Library' } as const;
+
 async function openConnection(): Promise<Connection> {
   SQLite.enablePromise(true);
-  // On iOS the default location is excluded from device backups.
-  const connection = await SQLite.openDatabase({
-    name: 'strumleaf.db',
-    location: 'Library',
+  // The promise from openDatabase resolves before the file is open, and after a
+  // failed open no statement settles. Only its callbacks report the result.
+  const connection = await new Promise<SQLiteDatabase>((resolve, reject) => {
+    SQLite.openDatabase(DATABASE_FILE, resolve, reject);
   });
   await connection.executeSql('PRAGMA foreign_keys = ON');
   return connection as Connection;
