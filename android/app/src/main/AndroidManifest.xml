@@ -10,13 +10,8 @@
     <uses-permission android:name="android.permission.USE_FINGERPRINT" tools:node="remove" />
 
     <queries>
-        <!-- The e-mail target of react-native-share. -->
+        <!-- The e-mail target of react-native-share. Linking.openURL needs no entry. -->
         <package android:name="com.google.android.gm" />
-        <!-- Linking.canOpenURL, for web links. -->
-        <intent>
-            <action android:name="android.intent.action.VIEW" />
-            <data android:scheme="https" />
-        </intent>
     </queries>
 
     <!-- The React Native Gradle plugin sets usesCleartextTraffic to true in debug builds only. -->
