@@ -47,7 +47,7 @@ describe('text that needs no conversion', () => {
   it.each([
     'Tuning: E A D G B E\nKey: G',
     '#1 in my heart',
-    '{softly}\nhello',
+    '{softly}\n{a little slower}',
     '1-2-3-4\n\n----------',
     'Am    x02210\nDm    xx0231',
     '{tab}\nG  D\ne|--0--|\n# fret hand\n{/tab}',
@@ -89,6 +89,16 @@ describe('ChordPro', () => {
       'keeps the next verse out of a repeated chorus',
       '{chorus}\n\nla',
       'Repeat chorus\n\nla',
+    ],
+    [
+      'accepts a name of several words',
+      '{Latin text: Wade}',
+      'Latin text: Wade',
+    ],
+    [
+      'accepts a colon in a value after a space',
+      '{comment Tip: slow}',
+      'Tip: slow',
     ],
     ['keeps metadata readable', '{capo:3}\n{Key: Bb}', 'Capo 3\nKey: Bb'],
     [

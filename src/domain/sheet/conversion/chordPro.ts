@@ -6,6 +6,11 @@ import {
   TAB_END_MARKER,
   TAB_START_MARKER,
 } from '../lines';
+import {
+  type Directive,
+  isFormattingDirective,
+  parseDirective,
+} from './directive';
 
 export interface ChordProConversion {
   lines: string[];
@@ -13,62 +18,7 @@ export interface ChordProConversion {
   author?: string;
 }
 
-interface Directive {
-  /** The long form in lower case: `start_of_chorus` for `{soc}`. */
-  name: string;
-  value: string;
-}
-
-const DIRECTIVE = /^\{ *([a-z][\w-]*)(?:( *:|\s)([^{}]*))?\}$/i;
-
-const LONG_NAMES = new Map([
-  ['t', 'title'],
-  ['st', 'subtitle'],
-  ['a', 'artist'],
-  ['c', 'comment'],
-  ['ci', 'comment_italic'],
-  ['cb', 'comment'],
-  ['comment_box', 'comment'],
-  ['highlight', 'comment'],
-  ['soc', 'start_of_chorus'],
-  ['eoc', 'end_of_chorus'],
-  ['sov', 'start_of_verse'],
-  ['eov', 'end_of_verse'],
-  ['sob', 'start_of_bridge'],
-  ['eob', 'end_of_bridge'],
-  ['sot', 'start_of_tab'],
-  ['eot', 'end_of_tab'],
-  ['sog', 'start_of_grid'],
-  ['eog', 'end_of_grid'],
-]);
-const FORMATTING_NAME =
-  /^(?:(?:text|chord|tab|title|footer|toc|chorus|label|grid)(?:font|size|colou?r)|[tc][fs]|new_(?:physical_)?page|npp?|column_break|colb|columns|col|pagetype|titles|(?:no_)?grid|n?g|diagrams|sort(?:title|artist)|new_song|ns)$/;
-/** Other names need a colon, so that a remark such as `{softly}` stays text. */
-const NAME_WITHOUT_COLON =
-  /^(?:(?:start|end)_of_\w+|chorus|title|subtitle|artist|comment|capo|define|meta)$/;
 const DISPLAY_NAMES = new Map([['ccli', 'CCLI']]);
-
-function parseDirective(line: string): Directive | null {
-  const match = DIRECTIVE.exec(line.trim());
-  if (!match) {
-    return null;
-  }
-  const [, typedName = '', separator = '', typedValue = ''] = match;
-  const lowerCaseName = typedName.toLowerCase();
-  const name = LONG_NAMES.get(lowerCaseName) ?? lowerCaseName;
-  const value = typedValue.trim();
-  const isDirective =
-    separator.endsWith(':') ||
-    (value === '' && FORMATTING_NAME.test(name)) ||
-    NAME_WITHOUT_COLON.test(value === '' ? name : lowerCaseName);
-  if (!isDirective) {
-    return null;
-  }
-  const metadata = name === 'meta' ? /^(title|artist) (.+)$/.exec(value) : null;
-  return metadata
-    ? { name: metadata[1]!, value: metadata[2]!.trim() }
-    : { name, value };
-}
 
 function getDisplayName(name: string): string {
   return (
@@ -86,7 +36,8 @@ function getSectionLabel(value: string): string {
   return /^label="([^"]*)"$/.exec(value)?.[1] ?? value;
 }
 
-function formatDirective({ name, value }: Directive): string[] {
+function formatDirective(directive: Directive): string[] {
+  const { name, value } = directive;
   if (name === 'start_of_tab') {
     const label = getSectionLabel(value);
     return label
@@ -104,14 +55,15 @@ function formatDirective({ name, value }: Directive): string[] {
   if (
     value === '' ||
     name.startsWith('end_of_') ||
-    FORMATTING_NAME.test(name)
+    isFormattingDirective(directive)
   ) {
     return [];
   }
   if (name === 'comment' || name === 'comment_italic') {
     const heading = parseHeading(value);
     const isAside = name === 'comment_italic' && !value.startsWith('(');
-    return [heading ? `[${heading}]` : isAside ? `(${value})` : value];
+    const plainLine = isAside ? `(${value})` : value;
+    return [heading === null ? plainLine : `[${heading}]`];
   }
   return [
     name === 'capo' ? `Capo ${value}` : `${getDisplayName(name)}: ${value}`,
