@@ -39,7 +39,7 @@ body,
 }
 
 /* On a phone a multiline field grows with its text. */
-#app textarea {
+#app textarea[aria-label='Notes'] {
   field-sizing: content;
 }
 

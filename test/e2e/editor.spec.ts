@@ -1,9 +1,12 @@
+import { getErrorVideoId } from '../../dev/youtube/reservedVideoIds';
 import {
   expect,
   getButton,
   getChords,
   getSongRow,
   getVisibleText,
+  openApp,
+  openSong,
   openTab,
   restartApp,
   setDatabaseFailures,
@@ -103,6 +106,18 @@ test('text from a failed save survives a kill and can then be saved', async ({
   await restartApp(page);
   await getButton(page, 'New song').tap();
   await expect(getBodyField(page)).toHaveValue('');
+});
+
+test('Edit link on a removed video focuses the video field', async ({
+  page,
+}) => {
+  const videoUrl = `https://youtu.be/${getErrorVideoId(100)}`;
+  await openApp(page, { songs: [{ title: 'Alpha', videoUrl }] });
+  await openSong(page, 'Alpha');
+
+  await getButton(page, 'Edit link').tap();
+
+  await expect(getField(page, 'Video link')).toBeFocused();
 });
 
 test.describe('on a phone', () => {
