@@ -164,7 +164,11 @@ export function EditorForm({
           errors={visibleErrors}
           activeField={activeField}
           onChange={changeField}
-          onFocus={setActiveField}
+          onFocus={name => {
+            setActiveField(name);
+            // Keeps the field visible when rotating from two panes to one.
+            setAreDetailsExpanded(true);
+          }}
         />
       }
     >

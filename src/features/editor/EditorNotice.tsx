@@ -25,12 +25,17 @@ function selectNotice({
   onRetrySave,
   onDiscardDraft,
 }: EditorNoticeProps): NoticeContent | null {
+  const undoButton = conversion.status === 'applied' && (
+    <Button label="Undo" onPress={conversion.undo} />
+  );
   if (bodyError) {
     return {
       icon: CircleAlert,
       isError: true,
       title: bodyError,
       message: 'Shorten it, or split it into two songs.',
+      // The brackets that Convert adds can exceed the limit.
+      children: undoButton,
     };
   }
   if (onRetrySave) {
@@ -57,12 +62,12 @@ function selectNotice({
       children: <Button label="Convert" onPress={conversion.convert} />,
     };
   }
-  if (conversion.status === 'applied') {
+  if (undoButton) {
     return {
       icon: Check,
       title: 'Converted',
       message: 'Check it in Preview.',
-      children: <Button label="Undo" onPress={conversion.undo} />,
+      children: undoButton,
     };
   }
   return null;

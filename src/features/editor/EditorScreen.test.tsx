@@ -4,6 +4,7 @@ import {
   screen,
   userEvent,
 } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 import {
   BODY_LABEL,
   fillFields,
@@ -13,6 +14,7 @@ import {
   waitForSongScreen,
 } from '../../../test/editorActions';
 import { pressButton } from '../../../test/renderApp';
+import { MAX_BODY_BYTES } from '../../domain/song';
 import { createVideoStudy } from '../../domain/video/videoStudy';
 
 const REQUIRED_FIELDS = { Title: 'Paper Boat', Author: 'Abe' };
@@ -156,7 +158,35 @@ it('inserts a chord of the song at the caret', async () => {
   );
 });
 
+it('shows the insert bar above the keyboard only for the body', async () => {
+  await renderNewSongEditor();
+  fireEvent(screen.getByLabelText('Title'), 'focus');
+  act(() =>
+    DeviceEventEmitter.emit('keyboardDidShow', {
+      endCoordinates: { screenY: 900, height: 434 },
+    }),
+  );
+  expect(screen.queryByLabelText('Insert brackets')).toBeNull();
+
+  fireEvent(screen.getByLabelText(BODY_LABEL), 'focus');
+
+  expect(screen.getByLabelText('Insert brackets')).toBeOnTheScreen();
+});
+
 describe('conversion', () => {
+  it('offers Undo when its result exceeds the size limit', async () => {
+    const body =
+      PASTED_BODY.padEnd(MAX_BODY_BYTES - 40, 'e') + '\n\n' + 'G '.repeat(19);
+    await renderNewSongEditor();
+    await fillFields({ [BODY_LABEL]: body });
+    await pressButton('Convert');
+    await screen.findByText('The song can be at most 200 KB');
+
+    await pressButton('Undo');
+
+    expect(screen.getByLabelText(BODY_LABEL).props.value).toBe(body);
+  });
+
   it('fills only the empty fields from ChordPro', async () => {
     await renderNewSongEditor();
     await fillFields({

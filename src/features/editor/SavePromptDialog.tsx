@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { Dialog, DialogActions, DialogTitle } from '../../components/Dialog';
+import { Dialog, DialogTitle } from '../../components/Dialog';
 import { Text } from '../../components/Text';
+import { spacing } from '../../theme/tokens';
 import type { SavePrompt } from './useSaveFlow';
 
 const CONVERSION_TITLE = 'Convert before saving?';
@@ -38,16 +40,21 @@ export function SavePromptDialog({
             This looks like a pasted chord sheet. Converting puts its chords in
             brackets, so they stay above their syllables and can be transposed.
           </Text>
-          <DialogActions>
+          <View style={styles.actions}>
             <Button label="Save as is" onPress={() => close(prompt.saveAsIs)} />
             <Button
               label="Convert and save"
               variant="primary"
               onPress={() => close(prompt.convertAndSave)}
             />
-          </DialogActions>
+          </View>
         </>
       )}
     </Dialog>
   );
 }
+
+const styles = StyleSheet.create({
+  // Stacked, because the labels do not fit side by side on a small phone.
+  actions: { gap: spacing.sm, marginTop: spacing.sm },
+});

@@ -56,7 +56,7 @@ export function SheetPreview({
           icon={Brackets}
           title="Not chords, so not transposed"
           message={formatAnnotations(annotations)}
-          style={{ paddingHorizontal: gutter }}
+          style={!isShort && { paddingHorizontal: gutter }}
         />
       )}
       <SheetList
