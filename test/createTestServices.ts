@@ -3,6 +3,10 @@ import { createOnlineServices } from '../dev/fakes/createOnlineServices';
 import { createSqlJsDatabase } from '../dev/fakes/createSqlJsDatabase';
 import { FakeConnectivity } from '../dev/fakes/FakeConnectivity';
 import { FakeKeyValueStore } from '../dev/fakes/FakeKeyValueStore';
+import {
+  FakePrintService,
+  FakeShareService,
+} from '../dev/fakes/FakeSystemSheet';
 import { FakeWakeLock } from '../dev/fakes/FakeWakeLock';
 import { FakeWebView } from '../dev/fakes/FakeWebView';
 import { seedArchive, type ArchiveSeed } from '../dev/seedArchive';
@@ -28,6 +32,8 @@ export async function createTestServices(
   const services = {
     database,
     keyValueStore: new FakeKeyValueStore(),
+    printService: new FakePrintService(),
+    shareService: new FakeShareService(),
     wakeLock: new FakeWakeLock(),
     WebView: FakeWebView,
     iframeApiUrl: 'https://example.com/iframe_api',

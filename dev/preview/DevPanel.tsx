@@ -43,6 +43,16 @@ export function DevPanel({
         <label>
           <input
             type="checkbox"
+            onChange={event => {
+              services.printService.isFailing = event.target.checked;
+              services.shareService.isFailing = event.target.checked;
+            }}
+          />
+          Fail printing and sharing
+        </label>
+        <label>
+          <input
+            type="checkbox"
             defaultChecked={checkUsesRealIframeApi()}
             onChange={event => setUsesRealIframeApi(event.target.checked)}
           />

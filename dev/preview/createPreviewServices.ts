@@ -9,6 +9,7 @@ import {
 } from '../fakes/createSqlJsDatabase';
 import type { FakeBilling } from '../fakes/FakeBilling';
 import { FakeConnectivity } from '../fakes/FakeConnectivity';
+import { FakePrintService, FakeShareService } from '../fakes/FakeSystemSheet';
 import { FakeWakeLock } from '../fakes/FakeWakeLock';
 import { getIframeApiUrl } from './iframeApiSetting';
 import { IframeWebView } from './IframeWebView';
@@ -18,6 +19,8 @@ const DATABASE_FILE_KEY = 'strumleaf.db';
 export interface PreviewServices extends Services {
   database: SqlJsDatabase;
   connectivity: FakeConnectivity;
+  printService: FakePrintService;
+  shareService: FakeShareService;
   wakeLock: FakeWakeLock;
   billing: FakeBilling;
 }
@@ -52,6 +55,8 @@ export async function createPreviewServices(): Promise<PreviewServices> {
   return {
     database: await openIndexedDbDatabase(),
     keyValueStore: localStorageStore,
+    printService: new FakePrintService(),
+    shareService: new FakeShareService(),
     wakeLock: new FakeWakeLock(),
     WebView: IframeWebView,
     iframeApiUrl: getIframeApiUrl(),

@@ -10,6 +10,7 @@ import {
   type PreviewServices,
 } from './createPreviewServices';
 import { DevPanel } from './DevPanel';
+import { SystemSheetPreview } from './SystemSheetPreview';
 
 declare global {
   interface Window {
@@ -47,7 +48,10 @@ async function startPreview(): Promise<void> {
     rootTag: document.getElementById('app'),
   });
   createRoot(document.getElementById('dev-panel')!).render(
-    <DevPanel services={services} />,
+    <>
+      <DevPanel services={services} />
+      <SystemSheetPreview services={services} />
+    </>,
   );
 }
 

@@ -46,7 +46,51 @@ body,
 /* Without this the browser takes a drag for scrolling. */
 [role='slider'],
 [data-testid$='-handle'] {
-  touch-action: none;
+  touch-action: none !important;
+}
+
+/* A browser would take a horizontal swipe on the sheet for scrolling, too. */
+[data-testid='song-swipe-area'] [data-testid='sheet'] {
+  touch-action: pan-y;
+}
+
+/* react-native-web blocks vertical panning over a disabled horizontal scroll view. */
+[data-testid='tab-block'] {
+  touch-action: auto !important;
+}
+
+.system-sheet {
+  position: fixed;
+  inset: 5vh max(12px, 50vw - 380px);
+  z-index: 10000;
+  display: flex;
+  flex-direction: column;
+  font: 13px system-ui;
+  color: #111;
+  background: #fff;
+  outline: 100vmax solid #0008;
+  color-scheme: light;
+}
+
+.system-sheet header {
+  display: flex;
+  gap: 8px;
+  align-items: center;
+  padding: 12px;
+  color: #fff;
+  background: #444;
+}
+
+.system-sheet header span {
+  flex: 1;
+}
+
+.system-sheet iframe,
+.system-sheet pre {
+  flex: 1;
+  margin: 24px;
+  overflow: auto;
+  border: 0;
 }
 
 .dev-panel {

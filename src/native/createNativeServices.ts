@@ -14,6 +14,8 @@ import { getDeviceName } from './getDeviceName';
 import { keychainTokenStore } from './keychainTokenStore';
 import { createNetInfoConnectivity } from './netInfoConnectivity';
 import { createSqliteDatabase } from './sqliteDatabase';
+import { systemPrintService } from './systemPrintService';
+import { systemShareService } from './systemShareService';
 
 export function createNativeServices(apiUrl: string | null): Services {
   const connectivity = createNetInfoConnectivity();
@@ -23,6 +25,8 @@ export function createNativeServices(apiUrl: string | null): Services {
     database: createSqliteDatabase(),
     keyValueStore: createAsyncStorage('strumleaf'),
     wakeLock: { acquire: activateKeepAwake, release: deactivateKeepAwake },
+    printService: systemPrintService,
+    shareService: systemShareService,
     WebView,
     iframeApiUrl: YOUTUBE_IFRAME_API_URL,
     connectivity,

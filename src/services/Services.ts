@@ -2,6 +2,8 @@ import { createContext, useContext } from 'react';
 import type { ApiClient } from './ApiClient';
 import type { Billing } from './Billing';
 import type { Database } from './Database';
+import type { PrintService } from './PrintService';
+import type { ShareService } from './ShareService';
 import type { WebViewComponent } from './WebView';
 
 export interface KeyValueStore {
@@ -35,6 +37,8 @@ export interface Services {
   keyValueStore: KeyValueStore;
   wakeLock: WakeLock;
   connectivity: Connectivity;
+  printService: PrintService;
+  shareService: ShareService;
   WebView: WebViewComponent;
   /** The script that the video player's page loads. */
   iframeApiUrl: string;
