@@ -1,17 +1,12 @@
 import { Children, useState, type ReactNode } from 'react';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import Modal from 'react-native-modal';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook } from '../theme/ThemeProvider';
-import { ANIMATION_DURATION_MS, sizes, spacing } from '../theme/tokens';
+import { sizes, spacing } from '../theme/tokens';
 import { useLayout } from '../theme/useLayout';
 import { Text } from './Text';
+import { useModalProps } from './useModalProps';
 
 const DIALOG_WIDTH = 460;
 
@@ -39,9 +34,7 @@ export function Dialog({
 }: DialogProps): ReactNode {
   const styles = useStyles();
   const { isCompact } = useLayout();
-  const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const durationMs = useReducedMotion() ? 1 : ANIMATION_DURATION_MS;
   const [closing, setClosing] = useState<{ onHidden?: () => void } | null>(
     null,
   );
@@ -52,27 +45,18 @@ export function Dialog({
       close();
     }
   };
+  const modalProps = useModalProps(dismiss);
 
   return (
     <Modal
+      {...modalProps}
       isVisible={closing === null}
-      onBackdropPress={dismiss}
-      onBackButtonPress={dismiss}
       onModalHide={() => {
         onClose();
         closing?.onHidden?.();
       }}
       animationIn={isCompact ? 'slideInUp' : 'fadeIn'}
       animationOut={isCompact ? 'slideOutDown' : 'fadeOut'}
-      animationInTiming={durationMs}
-      animationOutTiming={durationMs}
-      backdropTransitionInTiming={durationMs}
-      backdropTransitionOutTiming={durationMs}
-      backdropOpacity={0.5}
-      deviceWidth={width}
-      deviceHeight={height}
-      statusBarTranslucent
-      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       style={styles.modal}
     >
       <KeyboardAvoidingView

@@ -16,6 +16,9 @@ interface SwipeableRowProps {
   /** The destructive action that a left swipe reveals. */
   actionLabel: string;
   onAction: () => void;
+  isSwipeEnabled?: boolean;
+  /** A control that slides with the row but is not part of its button. */
+  trailing?: ReactNode;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
@@ -26,6 +29,8 @@ export function SwipeableRow({
   onPress,
   actionLabel,
   onAction,
+  isSwipeEnabled = true,
+  trailing,
   style,
   children,
 }: SwipeableRowProps): ReactNode {
@@ -41,6 +46,8 @@ export function SwipeableRow({
   return (
     <Swipeable
       ref={swipeableRef}
+      enabled={isSwipeEnabled}
+      childrenContainerStyle={styles.content}
       overshootRight={false}
       onSwipeableOpenStartDrag={() => setIsOpen(true)}
       onSwipeableClose={() => setIsOpen(false)}
@@ -76,12 +83,14 @@ export function SwipeableRow({
       >
         {children}
       </Pressable>
+      {trailing}
     </Swipeable>
   );
 }
 
 const useStyles = createStylesHook(colors => ({
-  row: { backgroundColor: colors.background },
+  content: { flexDirection: 'row' },
+  row: { flex: 1, backgroundColor: colors.background },
   pressed: { backgroundColor: colors.surface },
   action: {
     flexGrow: 0,

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { Screen } from '../components/Screen';
 import { LibraryScreen } from '../features/library/LibraryScreen';
+import { PlaylistsScreen } from '../features/playlists/PlaylistsScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
 import { useLayout } from '../theme/useLayout';
 import { HomeTabBar } from './HomeTabBar';
@@ -21,6 +22,7 @@ export function HomeTabs(): ReactNode {
         }}
       >
         <Tab.Screen name="Library" component={LibraryScreen} />
+        <Tab.Screen name="Playlists" component={PlaylistsScreen} />
         <Tab.Screen name="Settings" component={SettingsScreen} />
       </Tab.Navigator>
     </Screen>

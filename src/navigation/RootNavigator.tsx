@@ -6,6 +6,8 @@ import { AccountScreen } from '../features/account/AccountScreen';
 import { DraftRecoveryPrompt } from '../features/editor/DraftRecoveryPrompt';
 import { EditorScreen } from '../features/editor/EditorScreen';
 import { ImportScreen } from '../features/import/ImportScreen';
+import { AddSongsScreen } from '../features/playlists/AddSongsScreen';
+import { PlaylistScreen } from '../features/playlists/PlaylistScreen';
 import { FontLicensesScreen } from '../features/settings/FontLicensesScreen';
 import { StackedSettingsScreen } from '../features/settings/SettingsScreen';
 import { SongScreen } from '../features/song/SongScreen';
@@ -26,7 +28,16 @@ export function RootNavigator(): ReactNode {
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
         <Stack.Screen name="Home" component={HomeTabs} />
-        <Stack.Screen name="Song" component={SongScreen} />
+        <Stack.Screen
+          name="Song"
+          component={SongScreen}
+          // iOS would take the swipe to the previous song for Back.
+          options={({ route }) => ({
+            gestureEnabled: route.params.playlistId === undefined,
+          })}
+        />
+        <Stack.Screen name="Playlist" component={PlaylistScreen} />
+        <Stack.Screen name="AddSongs" component={AddSongsScreen} />
         <Stack.Screen name="Editor" component={EditorScreen} />
         <Stack.Screen
           name="StackedSettings"

@@ -11,6 +11,8 @@ export type HomeTabParams = {
 export type RootStackParams = {
   Home: NavigatorScreenParams<HomeTabParams> | undefined;
   Song: { songId: string; playlistId?: string };
+  Playlist: { playlistId: string };
+  AddSongs: { playlistId: string };
   Editor: {
     /** The song to edit; a new song is created without it. */
     songId?: string;

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { IconButton } from '../../components/Button';
 import { Text } from '../../components/Text';
 import type { Song } from '../../domain/song';
@@ -10,9 +10,14 @@ import { spacing } from '../../theme/tokens';
 import { useLayout } from '../../theme/useLayout';
 import { TransposeControls } from './TransposeControls';
 
+/** Below this width the buttons would leave the title too little room. */
+const SINGLE_ROW_MIN_WIDTH = 720;
+
 interface SongHeaderProps {
   song: Song;
   onShowHint: () => void;
+  /** Always in the first row. */
+  playlistButton: ReactNode;
   /** The icon buttons at the trailing edge. */
   children: ReactNode;
 }
@@ -20,11 +25,14 @@ interface SongHeaderProps {
 export function SongHeader({
   song,
   onShowHint,
+  playlistButton,
   children,
 }: SongHeaderProps): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
   const { isCompact, isShort, headerHeight } = useLayout();
+  const { width } = useWindowDimensions();
+  const hasTwoRows = isShort ? isCompact : width < SINGLE_ROW_MIN_WIDTH;
   const controls = (
     <>
       <TransposeControls song={song} onShowHint={onShowHint} />
@@ -38,7 +46,7 @@ export function SongHeader({
           styles.row,
           {
             minHeight: headerHeight,
-            paddingHorizontal: isCompact ? spacing.xxs : spacing.sm,
+            paddingHorizontal: hasTwoRows ? spacing.xxs : spacing.sm,
           },
         ]}
       >
@@ -50,7 +58,7 @@ export function SongHeader({
         <View style={styles.titles}>
           <Text
             role="heading"
-            variant={isCompact || isShort ? 'heading' : 'title'}
+            variant={hasTwoRows || isShort ? 'heading' : 'title'}
             numberOfLines={1}
             maxFontSizeMultiplier={1.3}
           >
@@ -65,9 +73,10 @@ export function SongHeader({
             {song.author}
           </Text>
         </View>
-        {!isCompact && controls}
+        {hasTwoRows ? <View style={styles.spacer} /> : controls}
+        {playlistButton}
       </View>
-      {isCompact && (
+      {hasTwoRows && (
         <View style={[styles.row, styles.secondRow]}>{controls}</View>
       )}
     </View>
@@ -84,5 +93,6 @@ const useStyles = createStylesHook(colors => ({
     paddingBottom: spacing.xs,
   },
   titles: { flexShrink: 1, marginLeft: spacing.xxs, marginRight: spacing.lg },
+  spacer: { flex: 1 },
   actions: { flexDirection: 'row', marginLeft: 'auto' },
 }));

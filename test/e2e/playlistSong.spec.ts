@@ -1,0 +1,298 @@
+import type { Page } from '@playwright/test';
+import {
+  expect,
+  getButton,
+  getChords,
+  getVisibleText,
+  openApp,
+  openSong,
+  test,
+} from './support/app';
+import { createVideoSong } from '../fixtures/videoSongs';
+import {
+  getCurrentPanelEntry,
+  getEntryTitles,
+  getScrollOffset,
+  openPlaylistSong,
+  swipeSheet,
+} from './support/playlists';
+import { getBox, swipe } from './support/touch';
+import { expectPlayerState, getPlayerFrame, playVideo } from './support/video';
+import { VIEWPORTS } from './support/viewports';
+
+const SWIPE_DISTANCE = 200;
+
+const createBody = (word: string) => `[C]${word} ${word} ${word}\n`.repeat(60);
+const SONGS = [
+  { title: 'A', body: createBody('alpha') },
+  { title: 'B', body: createBody('bravo') },
+  {
+    title: 'C',
+    body: createBody('charlie'),
+    transpose: 2,
+    fontSize: 30,
+    scrollSpeed: 7,
+  },
+];
+
+function createSongsWithTab(columnCount: number) {
+  const staff = `e|${'-'.repeat(columnCount)}|\n`.repeat(6);
+  return [
+    { title: 'A', body: `{tab}\n${staff}{/tab}\n${createBody('alpha')}` },
+    ...SONGS.slice(1),
+  ];
+}
+
+const getTitle = (page: Page, name: string) =>
+  page.getByRole('heading', { name, exact: true });
+const getSheetOffset = async (page: Page) =>
+  (await getScrollOffset(page.getByTestId('sheet'))).y;
+
+async function swipeTo(page: Page, direction: 'left' | 'right', title: string) {
+  await swipeSheet(
+    page,
+    direction === 'left' ? -SWIPE_DISTANCE : SWIPE_DISTANCE,
+  );
+  await expect(getTitle(page, title)).toBeVisible();
+}
+
+/** Records, for every frame, whether lyrics are visible and how far the sheet is shifted. */
+async function recordFrames(page: Page) {
+  await page.evaluate(() => {
+    window.frameLog = [];
+    const recordFrame = () => {
+      const area = document.querySelector('[data-testid=song-swipe-area]');
+      const line = area?.querySelector('[role=group]');
+      window.frameLog.push({
+        hasLyrics: line?.checkVisibility({ opacityProperty: true }) ?? false,
+        shift:
+          area &&
+          area.firstChild.getBoundingClientRect().x -
+            area.getBoundingClientRect().x,
+      });
+      requestAnimationFrame(recordFrame);
+    };
+    recordFrame();
+  });
+  return () => page.evaluate(() => window.frameLog);
+}
+
+test('acceptance 7: from B a left swipe opens and highlights C, and two right swipes open A', async ({
+  page,
+}) => {
+  await openPlaylistSong(page, SONGS, 'B');
+
+  await swipeTo(page, 'left', 'C');
+  await expect(getCurrentPanelEntry(page)).toHaveText('C');
+
+  await swipeTo(page, 'right', 'B');
+  await swipeTo(page, 'right', 'A');
+  await expect(getCurrentPanelEntry(page)).toHaveText('A');
+});
+
+for (const [title, deltaX] of [
+  ['A', SWIPE_DISTANCE],
+  ['C', -SWIPE_DISTANCE],
+] as const) {
+  test(`a swipe past ${title} at the end of the playlist bounces`, async ({
+    page,
+  }) => {
+    await openPlaylistSong(page, SONGS, title);
+    const getFrames = await recordFrames(page);
+
+    await swipeSheet(page, deltaX);
+
+    await expect.poll(async () => (await getFrames()).at(-1).shift).toBe(0);
+    const shifts = (await getFrames()).map(
+      ({ shift }) => shift * Math.sign(deltaX),
+    );
+    expect(Math.max(...shifts)).toBeGreaterThan(15);
+    await expect(getCurrentPanelEntry(page)).toHaveText(title);
+  });
+}
+
+test('no frame is empty during a swipe or a jump', async ({ page }) => {
+  await openPlaylistSong(
+    page,
+    [...SONGS, { title: 'D', body: createBody('delta') }],
+    'A',
+  );
+  await expect(getChords(page).first()).toBeVisible();
+  const getFrames = await recordFrames(page);
+
+  await swipeTo(page, 'left', 'B');
+  await getButton(page, 'D, Traditional').tap();
+  await expect(getVisibleText(page, /^delta/).first()).toBeVisible();
+
+  expect((await getFrames()).filter(frame => !frame.hasLyrics)).toEqual([]);
+});
+
+test('the next song starts at its top with its own offset, size and speed, without autoscroll', async ({
+  page,
+}) => {
+  await openPlaylistSong(page, SONGS, 'B');
+  await getButton(page, /Start autoscroll/).tap();
+  await expect.poll(() => getSheetOffset(page)).toBeGreaterThan(10);
+
+  await getButton(page, 'C, Traditional').tap();
+
+  await expect(getChords(page).first()).toHaveText('D');
+  await expect(getVisibleText(page, /^charlie/).first()).toHaveCSS(
+    'font-size',
+    '30px',
+  );
+  await expect(page.getByRole('slider', { name: /speed/i })).toHaveAttribute(
+    'aria-valuenow',
+    '7',
+  );
+  await expect(getButton(page, /Start autoscroll/)).toBeVisible();
+  expect(await getSheetOffset(page)).toBe(0);
+});
+
+test('a swipe stops the video', async ({ page }) => {
+  const song = createVideoSong();
+  await openPlaylistSong(page, [song, ...SONGS], song.title);
+  await playVideo(page);
+
+  await swipeTo(page, 'left', 'A');
+
+  await expect(getPlayerFrame(page)).toHaveCount(0);
+});
+
+test('a scroll that drifts sideways keeps the song', async ({ page }) => {
+  await openPlaylistSong(page, SONGS, 'B');
+
+  await swipeSheet(page, -150, -300);
+
+  await expect.poll(() => getSheetOffset(page)).toBeGreaterThan(100);
+  await expect(getCurrentPanelEntry(page)).toHaveText('B');
+});
+
+test('a swipe inside an overflowing tab block scrolls the block and keeps the song', async ({
+  page,
+}) => {
+  await openPlaylistSong(page, createSongsWithTab(200), 'A');
+  const block = page.getByTestId('tab-block');
+  await expect(block).toHaveCSS('overflow-x', 'auto');
+
+  await swipe(block, -SWIPE_DISTANCE);
+
+  await expect
+    .poll(async () => (await getScrollOffset(block)).x)
+    .toBeGreaterThan(100);
+  await expect(getCurrentPanelEntry(page)).toHaveText('A');
+});
+
+test('a swipe inside a tab block that fits changes the song', async ({
+  page,
+}) => {
+  await openPlaylistSong(page, createSongsWithTab(50), 'A');
+
+  await swipe(page.getByTestId('tab-block'), -SWIPE_DISTANCE);
+
+  await expect(getCurrentPanelEntry(page)).toHaveText('B');
+});
+
+test('a song without lyrics can be swiped past', async ({ page }) => {
+  await openPlaylistSong(page, [{ title: 'Interval' }, ...SONGS], 'Interval');
+
+  await swipe(page.getByText('No lyrics or chords yet'), -SWIPE_DISTANCE);
+
+  await expect(getCurrentPanelEntry(page)).toHaveText('A');
+});
+
+test('a swipe on a slider keeps the song', async ({ page }) => {
+  await openPlaylistSong(page, SONGS, 'B');
+  const slider = page.getByRole('slider', { name: /size/i });
+
+  await swipe(slider, -SWIPE_DISTANCE);
+
+  await expect(slider).toHaveAttribute('aria-valuenow', '12');
+  await expect(getCurrentPanelEntry(page)).toHaveText('B');
+});
+
+test('a song opened from the library has no playlist button', async ({
+  page,
+}) => {
+  await openApp(page, { songs: SONGS });
+  await openSong(page, 'B');
+
+  await expect(getButton(page, /(Show|Hide) playlist/)).toHaveCount(0);
+});
+
+test('Back returns to the playlist in one step', async ({ page }) => {
+  await openPlaylistSong(page, SONGS, 'A');
+  await swipeTo(page, 'left', 'B');
+  await swipeTo(page, 'left', 'C');
+
+  await getButton(page, 'Back').tap();
+
+  await expect(getEntryTitles(page).first()).toBeVisible();
+});
+
+test('the panel keeps the current song of a long playlist in view', async ({
+  page,
+}) => {
+  const songs = Array.from({ length: 60 }, (_, index) => ({
+    title: `Song ${index}`,
+    body: 'la',
+  }));
+  await openPlaylistSong(page, songs, 'Song 14');
+  await expect(getCurrentPanelEntry(page)).toBeInViewport({ ratio: 1 });
+
+  for (let index = 15; index <= 22; index++) {
+    await swipeTo(page, 'left', `Song ${index}`);
+  }
+
+  await expect(getCurrentPanelEntry(page)).toBeInViewport({ ratio: 1 });
+});
+
+test.describe('small phone', () => {
+  test.use({ viewport: VIEWPORTS.smallPhone });
+
+  test('acceptance 7: the collapsed panel opens with the swiped song highlighted', async ({
+    page,
+  }) => {
+    await openPlaylistSong(page, SONGS, 'B');
+    await swipeTo(page, 'left', 'C');
+    await expect(page.getByTestId('playlist-panel')).toHaveCount(0);
+
+    await getButton(page, 'Show playlist').tap();
+
+    await expect(getCurrentPanelEntry(page)).toHaveText('C');
+  });
+
+  test('a tap in the panel opens that song and closes the panel', async ({
+    page,
+  }) => {
+    await openPlaylistSong(page, SONGS, 'C');
+    await getButton(page, 'Show playlist').tap();
+
+    await getButton(page.getByTestId('playlist-panel'), 'A, Traditional').tap();
+
+    await expect(page.getByTestId('playlist-panel')).toHaveCount(0);
+    await expect(getTitle(page, 'A')).toBeVisible();
+  });
+
+  test('opening the panel pauses the video', async ({ page }) => {
+    const song = createVideoSong();
+    await openPlaylistSong(page, [song], song.title);
+    await playVideo(page);
+
+    await getButton(page, 'Show playlist').tap();
+
+    await expectPlayerState(page, 'PAUSED');
+  });
+
+  test('transposition, edit, print and share fit in one header row', async ({
+    page,
+  }) => {
+    await openPlaylistSong(page, SONGS, 'A');
+
+    const first = await getBox(getButton(page, 'Transpose down'));
+    const last = await getBox(getButton(page, 'Share by e-mail'));
+
+    expect(last.y).toBe(first.y);
+    expect(last.x + last.width).toBeLessThanOrEqual(VIEWPORTS.smallPhone.width);
+  });
+});
