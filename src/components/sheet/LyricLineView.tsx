@@ -2,6 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { getLineText } from '../../domain/sheet/extractLyrics';
 import { groupSegments } from '../../domain/sheet/groupSegments';
+import { isInstrumentalLine } from '../../domain/sheet/instrumentalLine';
 import type { LyricLine } from '../../domain/sheet/types';
 import type { SheetStyles } from './useSheetStyles';
 
@@ -72,6 +73,7 @@ export function LyricLineView({
   }
 
   const lineText = getLineText(line);
+  const hasLyricRow = lineText !== '' && !isInstrumentalLine(line);
   const chordList = `Chords: ${labels.join(', ')}`;
   return (
     <View
@@ -87,7 +89,7 @@ export function LyricLineView({
             chordSymbol={segment.chord?.symbol}
             annotation={segment.annotation}
             lyrics={segment.lyrics}
-            hasLyricRow={lineText !== ''}
+            hasLyricRow={hasLyricRow}
             sheetStyles={sheetStyles}
           />
         ));
