@@ -10,6 +10,7 @@ import {
 } from './support/app';
 import { createVideoSong } from '../fixtures/videoSongs';
 import {
+  createNumberedSongs,
   getCurrentPanelEntry,
   getEntryTitles,
   getScrollOffset,
@@ -233,10 +234,7 @@ test('Back returns to the playlist in one step', async ({ page }) => {
 test('the panel keeps the current song of a long playlist in view', async ({
   page,
 }) => {
-  const songs = Array.from({ length: 60 }, (_, index) => ({
-    title: `Song ${index}`,
-    body: 'la',
-  }));
+  const songs = createNumberedSongs(60);
   await openPlaylistSong(page, songs, 'Song 14');
   await expect(getCurrentPanelEntry(page)).toBeInViewport({ ratio: 1 });
 

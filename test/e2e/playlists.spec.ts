@@ -9,6 +9,7 @@ import {
   test,
 } from './support/app';
 import {
+  createNumberedSongs,
   createPlaylistSeed,
   dragRow,
   getDragHandle,
@@ -16,7 +17,7 @@ import {
   getScrollOffset,
   openPlaylist,
 } from './support/playlists';
-import { swipe } from './support/touch';
+import { dragTouch, getCenter, swipe } from './support/touch';
 import { VIEWPORTS } from './support/viewports';
 
 const SONGS = ['A', 'B', 'C'].map(title => ({ title }));
@@ -73,9 +74,7 @@ for (const device of ['tabletLandscape', 'phone'] as const) {
     test('a touch drag on the rows scrolls a long playlist', async ({
       page,
     }) => {
-      const songs = Array.from({ length: 40 }, (_, index) => ({
-        title: `Song ${index}`,
-      }));
+      const songs = createNumberedSongs(40);
       await openApp(page, createPlaylistSeed(songs));
       await openPlaylist(page);
 
@@ -117,6 +116,54 @@ for (const [gestureName, deltaX] of [
     await expect(getVisibleText(page, 'Playlist · 3 of 3')).toBeVisible();
   });
 }
+
+test('a drag in a scrolled playlist moves the song to the row under the finger', async ({
+  page,
+}) => {
+  await openApp(page, createPlaylistSeed(createNumberedSongs(40)));
+  await openPlaylist(page);
+  await getSongRow(page, 'Song 20').evaluate(row =>
+    row.scrollIntoView({ block: 'center' }),
+  );
+
+  await dragRow(page, 'Song 21', 'Song 19');
+
+  await expect(getEntryTitles(page)).toContainText([
+    'Song 18',
+    'Song 21',
+    'Song 19',
+    'Song 20',
+    'Song 22',
+  ]);
+});
+
+test('holding a dragged song at the bottom edge scrolls the playlist', async ({
+  page,
+}) => {
+  await openApp(page, createPlaylistSeed(createNumberedSongs(40)));
+  await openPlaylist(page);
+  const list = page.getByTestId('entry-list');
+  const from = await getCenter(getDragHandle(page, 'Song 7'));
+
+  await dragTouch(
+    page,
+    from,
+    { x: from.x, y: VIEWPORTS.tabletLandscape.height - 4 },
+    () =>
+      expect
+        .poll(async () => (await getScrollOffset(list)).y)
+        .toBeGreaterThan(400),
+  );
+
+  await expect
+    .poll(async () =>
+      Number.parseInt(
+        await getButton(list, 'Song 7, Traditional').innerText(),
+        10,
+      ),
+    )
+    .toBeGreaterThan(14);
+});
 
 test('dragged playlists keep their order after a restart', async ({ page }) => {
   const playlists = ['Friday', 'Saturday', 'Sunday'].map(name => ({

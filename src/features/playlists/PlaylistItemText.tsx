@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text';
 import { formatOffset } from '../../domain/chords/offset';
@@ -14,7 +14,7 @@ interface PlaylistItemTextProps {
 }
 
 /** An entry's number, title, author and offset. */
-export function PlaylistItemText({
+export const PlaylistItemText = memo(function PlaylistItemText({
   item,
   index,
   isLarge = false,
@@ -53,7 +53,7 @@ export function PlaylistItemText({
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {
@@ -64,6 +64,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
   },
   number: { minWidth: 18 },
-  largeNumber: { minWidth: 28 },
+  largeNumber: { minWidth: 34, paddingLeft: spacing.xs },
   titles: { flex: 1 },
 });

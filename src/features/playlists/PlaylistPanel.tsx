@@ -1,5 +1,12 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import {
+  memo,
+  useDeferredValue,
+  useEffect,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
 import { Pressable, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { Text } from '../../components/Text';
@@ -18,8 +25,7 @@ interface PlaylistPanelProps {
   headerAction?: ReactNode;
 }
 
-/** The playlist beside a song, with that song highlighted and scrolled into view. */
-export function PlaylistPanel({
+const PanelContent = memo(function PanelContent({
   playlistNavigation: { playlist, currentIndex, showSongAt },
   onSelect,
   headerAction,
@@ -88,6 +94,16 @@ export function PlaylistPanel({
       />
     </View>
   );
+});
+
+/** The playlist beside a song, with that song highlighted and scrolled into view. */
+export function PlaylistPanel({
+  playlistNavigation,
+  ...props
+}: PlaylistPanelProps): ReactNode {
+  // After a swipe the sheet paints first, and the panel follows.
+  const deferredNavigation = useDeferredValue(playlistNavigation);
+  return <PanelContent playlistNavigation={deferredNavigation} {...props} />;
 }
 
 const useStyles = createStylesHook(colors => ({

@@ -5,7 +5,7 @@ import { useColors } from '../../theme/ThemeProvider';
 const TITLE_WIDTHS = [52, 38, 58, 30];
 const CURRENT_LINE_INDEX = 1;
 
-/** A set list taped to the floor. Without songs its lines are dashed. */
+/** A set list on a clipboard. Without songs its lines are dashed. */
 export function SetListDrawing({ hasSongs }: { hasSongs: boolean }): ReactNode {
   const colors = useColors();
   return (

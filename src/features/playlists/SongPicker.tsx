@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
@@ -12,7 +12,7 @@ import { SearchField } from '../../components/SearchField';
 import { useSongSearch } from '../../database/hooks/useSongSearch';
 import { useSongSummaries } from '../../database/hooks/useSongSummaries';
 import type { PlaylistDetail } from '../../domain/playlist';
-import { spacing } from '../../theme/tokens';
+import { sizes, spacing } from '../../theme/tokens';
 import { useLayout } from '../../theme/useLayout';
 import { SongPickerRow } from './SongPickerRow';
 
@@ -31,6 +31,8 @@ export function SongPicker({
 }: SongPickerProps): ReactNode {
   const navigation = useNavigation();
   const { gutter, isShort } = useLayout();
+  const { width } = useWindowDimensions();
+  const margin = Math.max(gutter, (width - sizes.readableWidth) / 2);
   const songs = useSongSummaries();
   const [searchText, setSearchText] = useState('');
   const search = useSongSearch(searchText);
@@ -83,7 +85,7 @@ export function SongPicker({
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{
-          paddingHorizontal: gutter,
+          paddingHorizontal: margin,
           paddingBottom: spacing.lg,
         }}
         renderItem={({ item: song, index }) => (
@@ -103,7 +105,7 @@ export function SongPicker({
     <View style={styles.picker}>
       <View
         style={{
-          paddingHorizontal: gutter,
+          paddingHorizontal: margin,
           paddingTop: isShort ? 0 : spacing.xs,
         }}
       >

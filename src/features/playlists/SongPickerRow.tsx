@@ -28,7 +28,7 @@ export function SongPickerRow({
   onToggle,
 }: SongPickerRowProps): ReactNode {
   const styles = useStyles();
-  const isSelected = selectionIndex >= 0;
+  const isSelected = !isInPlaylist && selectionIndex >= 0;
   return (
     <Pressable
       role="checkbox"

@@ -5,6 +5,16 @@ import { dragTouch, getBox, getCenter } from './touch';
 
 export const PLAYLIST_NAME = 'Friday';
 
+/** A finger that stops before its release starts no fling, during which Chromium drops the next tap. */
+const HOLD_DURATION_MS = 100;
+
+export function createNumberedSongs(songCount: number): SongSeed[] {
+  return Array.from({ length: songCount }, (_, index) => ({
+    title: `Song ${index}`,
+    body: 'la',
+  }));
+}
+
 export function createPlaylistSeed(songs: readonly SongSeed[]): ArchiveSeed {
   return {
     songs,
@@ -66,7 +76,9 @@ export async function swipeSheet(page: Page, deltaX: number, deltaY = 0) {
     page.getByTestId('song-swipe-area'),
   );
   const from = { x: x + (width - deltaX) / 2, y: y + height * 0.8 };
-  await dragTouch(page, from, { x: from.x + deltaX, y: from.y + deltaY });
+  await dragTouch(page, from, { x: from.x + deltaX, y: from.y + deltaY }, () =>
+    page.waitForTimeout(HOLD_DURATION_MS),
+  );
 }
 
 export function getScrollOffset(locator: Locator) {
