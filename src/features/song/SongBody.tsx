@@ -11,7 +11,6 @@ import type { Song } from '../../domain/song';
 import { useLayout } from '../../theme/useLayout';
 import { useSongVideoSession } from '../video/session/useSongVideoSession';
 import { VideoSessionContext } from '../video/session/VideoSessionContext';
-import { ResumeScrollSyncButton } from '../video/sheet/ResumeScrollSyncButton';
 import { SyncedSectionFrame } from '../video/sheet/SyncedSectionFrame';
 import {
   useAutoscrollExclusion,
@@ -53,51 +52,51 @@ export function SongBody({
     session?.setState({ isScrollSyncSuspended: true });
   }
 
-  const renderSheet = (isNarrow: boolean) => (
-    <>
-      <View style={styles.fill}>
-        {wrapSheet(
-          <SheetList
-            listRef={listRef}
-            sheet={sheet}
-            notes={song.notes}
-            fontSize={song.fontSize}
-            hasLabelColumn={!isNarrow}
-            RowFrame={session ? SyncedSectionFrame : undefined}
-            ListEmptyComponent={
-              <EmptyState
-                drawing={<FretboardDrawing variant="empty" />}
-                title="No lyrics or chords yet"
-                message="Type them in, or paste a chord sheet."
-              >
-                <Button
-                  label="Add lyrics and chords"
-                  onPress={() =>
-                    navigation.navigate('Editor', { songId: song.id })
-                  }
-                />
-              </EmptyState>
-            }
-            {...autoscroll.scrollProps}
-            onTouchStart={handleSheetTouch}
-            onScrollBeginDrag={handleSheetTouch}
-          />,
-        )}
-        {session && <ResumeScrollSyncButton />}
-      </View>
-      <SongToolbar
-        song={song}
-        isCompact={isNarrow}
-        isScrolling={autoscroll.isRunning}
-        onToggleScrolling={
-          autoscroll.isRunning ? autoscroll.stop : autoscroll.start
+  const renderSheet = (isNarrow: boolean) =>
+    wrapSheet(
+      <SheetList
+        listRef={listRef}
+        sheet={sheet}
+        notes={song.notes}
+        fontSize={song.fontSize}
+        hasLabelColumn={!isNarrow}
+        RowFrame={session ? SyncedSectionFrame : undefined}
+        ListEmptyComponent={
+          <EmptyState
+            drawing={<FretboardDrawing variant="empty" />}
+            title="No lyrics or chords yet"
+            message="Type them in, or paste a chord sheet."
+          >
+            <Button
+              label="Add lyrics and chords"
+              onPress={() => navigation.navigate('Editor', { songId: song.id })}
+            />
+          </EmptyState>
         }
-      />
-    </>
+        {...autoscroll.scrollProps}
+        onTouchStart={handleSheetTouch}
+        onScrollBeginDrag={handleSheetTouch}
+      />,
+    );
+
+  const renderToolbar = (isNarrow: boolean) => (
+    <SongToolbar
+      song={song}
+      isCompact={isNarrow}
+      isScrolling={autoscroll.isRunning}
+      onToggleScrolling={
+        autoscroll.isRunning ? autoscroll.stop : autoscroll.start
+      }
+    />
   );
 
   if (session === null) {
-    return <View style={styles.fill}>{renderSheet(isCompact)}</View>;
+    return (
+      <View style={styles.fill}>
+        {renderSheet(isCompact)}
+        {renderToolbar(isCompact)}
+      </View>
+    );
   }
   return (
     <VideoSessionContext key={session.videoId} value={session}>
@@ -114,9 +113,9 @@ export function SongBody({
             focusedField: 'videoUrl',
           })
         }
-      >
-        {isBesideDock => renderSheet(isCompact || isBesideDock)}
-      </VideoDock>
+        renderSheet={renderSheet}
+        renderToolbar={renderToolbar}
+      />
     </VideoSessionContext>
   );
 }

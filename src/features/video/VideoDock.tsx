@@ -1,14 +1,20 @@
 import { useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
 import type { Section } from '../../domain/sheet/types';
 import { formatCapoHint } from '../../domain/video/formatCapoHint';
 import { createStylesHook } from '../../theme/ThemeProvider';
 import { spacing } from '../../theme/tokens';
 import { useLayout } from '../../theme/useLayout';
 import { CollapsedBar } from './dock/CollapsedBar';
-import { DEFAULT_PLAYER_HEIGHT, getDockLayout } from './dock/dockLayout';
+import {
+  DEFAULT_PLAYER_HEIGHT,
+  getDockLayout,
+  MIN_PLAYER_SIZE,
+} from './dock/dockLayout';
 import { PlayerArea } from './dock/PlayerArea';
 import { ProblemNotice } from './dock/ProblemNotice';
+import { SheetViewport } from './dock/SheetViewport';
 import { useDockPreferences } from './dock/useDockPreferences';
 import {
   useShouldMountPlayer,
@@ -17,6 +23,7 @@ import {
 import { StudyPanel } from './panels/StudyPanel';
 import { retryLoad } from './session/playerConnection';
 import { useVideoSession } from './session/VideoSessionContext';
+import { ResumeScrollSyncButton } from './sheet/ResumeScrollSyncButton';
 
 /** The sheet keeps this height however large the dock is, including the toolbar. */
 const MIN_SHEET_HEIGHT = 140;
@@ -29,8 +36,9 @@ interface VideoDockProps {
   isAutoscrolling: boolean;
   onStopAutoscroll: () => void;
   onEditLink: () => void;
-  /** Renders the sheet. `isNarrow` is true when the dock is beside it. */
-  children: (isNarrow: boolean) => ReactNode;
+  /** `isNarrow` is true on a compact window and beside the dock. */
+  renderSheet: (isNarrow: boolean) => ReactNode;
+  renderToolbar: (isNarrow: boolean) => ReactNode;
 }
 
 /** Lays out the video above the sheet, or beside it in a short window. */
@@ -42,11 +50,14 @@ export function VideoDock({
   isAutoscrolling,
   onStopAutoscroll,
   onEditLink,
-  children,
+  renderSheet,
+  renderToolbar,
 }: VideoDockProps): ReactNode {
   const styles = useStyles();
   const session = useVideoSession();
   const window = useWindowDimensions();
+  const { isCompact, isShort } = useLayout();
+  const isResizing = useSharedValue(false);
   const [measuredWidth, setMeasuredWidth] = useState<number | null>(null);
   const [preferences, updatePreferences] = useDockPreferences();
   const collapsedKey = isInPlaylist ? 'isCollapsedInPlaylist' : 'isCollapsed';
@@ -54,7 +65,7 @@ export function VideoDock({
   const layout = getDockLayout({
     availableWidth: measuredWidth ?? window.width,
     windowHeight: window.height,
-    isShortWindow: useLayout().isShort,
+    isShortWindow: isShort,
     preferredPlayerHeight: preferences?.playerHeight ?? DEFAULT_PLAYER_HEIGHT,
   });
 
@@ -115,6 +126,7 @@ export function VideoDock({
         )}
         <PlayerArea
           layout={layout}
+          isResizing={isResizing}
           isExpanded={isExpanded}
           shouldMountPlayer={shouldMountPlayer}
           capoHint={capoHint}
@@ -128,7 +140,16 @@ export function VideoDock({
       </View>
       <View style={styles.sheet}>
         {isSidebar && problem === null && panel}
-        {children(isSidebar)}
+        <View style={styles.container}>
+          <SheetViewport
+            isResizing={isResizing}
+            maxGrowth={layout.playerHeight - MIN_PLAYER_SIZE}
+          >
+            {renderSheet(isCompact || isSidebar)}
+          </SheetViewport>
+          <ResumeScrollSyncButton />
+        </View>
+        {renderToolbar(isCompact || isSidebar)}
       </View>
     </View>
   );

@@ -1,11 +1,14 @@
 import type { Page } from '@playwright/test';
 import type { FakePlayer } from '../../../dev/youtube/FakePlayer';
+import { formatTime } from '../../../src/domain/video/formatTime';
+import { ALL_RATES } from '../../../src/domain/video/playbackRate';
 import { PlayerState } from '../../../src/features/video/page/youTubePlayer';
 import {
   createVideoSong,
   type VideoSongOptions,
 } from '../../fixtures/videoSongs';
 import { expect, getButton, openApp, openSong } from './app';
+import { getBox } from './touch';
 
 declare global {
   interface Window {
@@ -117,4 +120,49 @@ export function countPlayerLoads(page: Page) {
     loadCount += Number(request.url().endsWith('/fake-iframe-api.js'));
   });
   return () => loadCount;
+}
+
+export function getResizeHandle(page: Page) {
+  return page.getByRole('slider', { name: 'Video size' });
+}
+
+export async function getPlayerHeight(page: Page) {
+  return Math.round((await getBox(getPlayerFrame(page))).height);
+}
+
+export function getTimeButton(page: Page, sectionName: string, time: string) {
+  return getButton(page, `Play ${sectionName} from ${time}`);
+}
+
+/** Marks a section at `timeSeconds`. The player must be paused and in Mark mode. */
+export async function markSection(
+  page: Page,
+  sectionName: string,
+  timeSeconds: number,
+) {
+  await seekPlayer(page, timeSeconds);
+  await expectPosition(page, formatTime(timeSeconds));
+  await getButton(page, `Mark ${sectionName}`).tap();
+  await expect(
+    getTimeButton(page, sectionName, formatTime(timeSeconds)),
+  ).toBeAttached();
+}
+
+/** Taps "Decrease speed" from `fromRate` down to `toRate`. */
+export async function decreaseRate(
+  page: Page,
+  fromRate: number,
+  toRate: number,
+) {
+  await getButton(page, `Speed ${fromRate}×`).tap();
+  for (const rate of ALL_RATES.filter(
+    value => value < fromRate && value >= toRate,
+  ).reverse()) {
+    await getButton(page, 'Decrease speed').tap();
+    await expect(getButton(page, `Speed ${rate}×`)).toBeVisible();
+  }
+}
+
+export function getSeekLog(page: Page) {
+  return evaluatePlayer(page, player => player.seekLog);
 }

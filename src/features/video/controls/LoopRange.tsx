@@ -12,6 +12,7 @@ import { createStylesHook } from '../../../theme/ThemeProvider';
 import { sizes, spacing } from '../../../theme/tokens';
 import { dragLoopBoundary } from '../session/loopActions';
 import { useVideoSession } from '../session/VideoSessionContext';
+import { formatTrackPercent } from './formatTrackPercent';
 import { getAdjustableProps } from './getAdjustableProps';
 import type { TimelineDrag } from './useTimelineGesture';
 
@@ -23,14 +24,12 @@ interface LoopRangeProps {
   /** With equal boundaries, only A has been set. */
   loop: Loop;
   durationSeconds: number;
-  pixelsPerSecond: number;
   drag: SharedValue<TimelineDrag | null>;
 }
 
 export function LoopRange({
   loop,
   durationSeconds,
-  pixelsPerSecond,
   drag,
 }: LoopRangeProps): ReactNode {
   const styles = useStyles();
@@ -46,9 +45,11 @@ export function LoopRange({
         ? Math.max(dragged.timeSeconds, loop.startSeconds)
         : loop.endSeconds;
     return {
-      left: Math.min(start, durationSeconds) * pixelsPerSecond,
-      width:
-        Math.max(0, Math.min(end, durationSeconds) - start) * pixelsPerSecond,
+      left: formatTrackPercent(start, durationSeconds),
+      width: formatTrackPercent(
+        Math.max(0, Math.min(end, durationSeconds) - start),
+        durationSeconds,
+      ),
     };
   });
 

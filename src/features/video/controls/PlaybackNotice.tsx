@@ -1,6 +1,7 @@
 import Pointer from 'lucide-react-native/icons/pointer';
 import Radio from 'lucide-react-native/icons/radio';
 import Shuffle from 'lucide-react-native/icons/shuffle';
+import Undo from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
@@ -52,6 +53,7 @@ export function PlaybackNotice({
       {notice === 'otherVideo' && (
         <Button
           label="Back to song"
+          icon={Undo}
           variant="plain"
           onPress={() => returnToVideo(session)}
           style={styles.button}
@@ -69,5 +71,9 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   text: { flex: 1 },
-  button: { paddingVertical: 0, marginRight: -spacing.sm },
+  button: {
+    paddingVertical: 0,
+    paddingHorizontal: spacing.sm,
+    marginRight: -spacing.sm,
+  },
 });

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -12,6 +12,7 @@ import { sizes } from '../../../theme/tokens';
 import { skip } from '../session/playbackActions';
 import { useVideoSession, useVideoState } from '../session/VideoSessionContext';
 import { selectEnabledLoop } from '../session/videoState';
+import { formatTrackPercent } from './formatTrackPercent';
 import { getAdjustableProps } from './getAdjustableProps';
 import { LoopRange } from './LoopRange';
 import { useElapsedSeconds } from './useElapsedSeconds';
@@ -29,9 +30,8 @@ export function Timeline(): ReactNode {
   const syncPoints = useVideoState(state => state.syncPoints);
   const loop = useVideoState(selectEnabledLoop);
   const pendingStart = useVideoState(state => state.pendingLoopStartSeconds);
-  const [trackWidth, setTrackWidth] = useState(0);
-  const pixelsPerSecond =
-    durationSeconds > 0 ? trackWidth / durationSeconds : 0;
+  const trackWidth = useSharedValue(0);
+  const hasDuration = durationSeconds > 0;
 
   const positionSeconds = useSharedValue(session.state.positionSeconds);
   useEffect(
@@ -42,20 +42,22 @@ export function Timeline(): ReactNode {
     [session, positionSeconds],
   );
   const { gesture, drag } = useTimelineGesture(
-    { pixelsPerSecond, durationSeconds, loop },
+    { trackWidth, durationSeconds, loop },
     positionSeconds,
   );
-  const playheadX = useDerivedValue(() => {
+  const playheadPercent = useDerivedValue(() => {
     const dragged = drag.get();
     const seconds =
       dragged?.target === 'playhead'
         ? dragged.timeSeconds
         : positionSeconds.get();
-    return Math.min(seconds * pixelsPerSecond, trackWidth);
+    return formatTrackPercent(seconds, durationSeconds);
   });
-  const elapsedStyle = useAnimatedStyle(() => ({ width: playheadX.get() }));
+  const elapsedStyle = useAnimatedStyle(() => ({
+    width: playheadPercent.get(),
+  }));
   const playheadStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: playheadX.get() }],
+    left: playheadPercent.get(),
   }));
 
   const range =
@@ -73,18 +75,18 @@ export function Timeline(): ReactNode {
         <PositionSlider />
         <View
           style={styles.content}
-          onLayout={event => setTrackWidth(event.nativeEvent.layout.width)}
+          onLayout={event => trackWidth.set(event.nativeEvent.layout.width)}
         >
-          {range && pixelsPerSecond > 0 && (
+          {range && hasDuration && (
             <LoopRange
               loop={range}
               durationSeconds={durationSeconds}
-              pixelsPerSecond={pixelsPerSecond}
+
               drag={drag}
             />
           )}
           <View style={styles.track} />
-          {pixelsPerSecond > 0 && (
+          {hasDuration && (
             <>
               <Animated.View style={[styles.elapsed, elapsedStyle]} />
               {syncPoints
@@ -94,7 +96,9 @@ export function Timeline(): ReactNode {
                     key={index}
                     style={[
                       styles.tick,
-                      { left: timeSeconds * pixelsPerSecond },
+                      {
+                        left: formatTrackPercent(timeSeconds, durationSeconds),
+                      },
                     ]}
                   />
                 ))}
@@ -147,7 +151,7 @@ const useStyles = createStylesHook(colors => ({
   },
   playhead: {
     position: 'absolute',
-    left: -PLAYHEAD_SIZE / 2,
+    marginLeft: -PLAYHEAD_SIZE / 2,
     width: PLAYHEAD_SIZE,
     height: PLAYHEAD_SIZE,
     borderRadius: PLAYHEAD_SIZE / 2,

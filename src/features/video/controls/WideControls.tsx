@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../components/Text';
 import { spacing } from '../../../theme/tokens';
 import { useVideoState } from '../session/VideoSessionContext';
+import type { VideoState } from '../session/videoState';
 import { PlaybackNotice } from './PlaybackNotice';
 import { RatePresets } from './RateButtons';
 import { selectStatusText } from './selectStatusText';
@@ -17,18 +18,22 @@ interface WideControlsProps {
   onCollapse: () => void;
 }
 
+function selectTip(state: VideoState): string {
+  if (state.isLive) {
+    return 'Link a recording of this song to practice with it.';
+  }
+  return state.syncPoints.length > 0
+    ? 'Tap a time beside a section to play from there.'
+    : 'Mark the sections, and the sheet follows the video.';
+}
+
 /** The controls beside the player. */
 export function WideControls({
   capoHint,
   onCollapse,
 }: WideControlsProps): ReactNode {
   const statusText = useVideoState(selectStatusText);
-  const hasSyncPoints = useVideoState(state => state.syncPoints.length > 0);
-  const hint =
-    capoHint ??
-    (hasSyncPoints
-      ? 'Tap a time beside a section to play from there.'
-      : 'Mark the sections, and the sheet follows the video.');
+  const tip = useVideoState(selectTip);
   return (
     <View style={styles.controls}>
       <View>
@@ -51,7 +56,7 @@ export function WideControls({
       <StudyToggles includesLoop />
 
       <Text variant="caption" color="textSecondary">
-        {hint}
+        {capoHint ?? tip}
       </Text>
     </View>
   );

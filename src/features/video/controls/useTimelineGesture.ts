@@ -31,7 +31,7 @@ export interface TimelineDrag {
 }
 
 interface TimelineGeometry {
-  pixelsPerSecond: number;
+  trackWidth: SharedValue<number>;
   durationSeconds: number;
   loop: Loop | null;
 }
@@ -59,7 +59,7 @@ export function findDragTarget(
 
 /** A tap seeks; a drag moves the playhead or a loop boundary and commits on release. */
 export function useTimelineGesture(
-  { pixelsPerSecond, durationSeconds, loop }: TimelineGeometry,
+  { trackWidth, durationSeconds, loop }: TimelineGeometry,
   positionSeconds: SharedValue<number>,
 ): { gesture: ComposedGesture; drag: SharedValue<TimelineDrag | null> } {
   const session = useVideoSession();
@@ -82,15 +82,16 @@ export function useTimelineGesture(
   };
   const getSeconds = (x: number) => {
     'worklet';
-    return (x - TRACK_INSET) / pixelsPerSecond;
+    return ((x - TRACK_INSET) / trackWidth.get()) * durationSeconds;
   };
 
-  const enabled = pixelsPerSecond > 0;
+  const enabled = durationSeconds > 0;
   const pan = usePanGesture({
     enabled,
     activeOffsetX: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
     onBegin: ({ x }) => {
       'worklet';
+      const pixelsPerSecond = trackWidth.get() / durationSeconds;
       const target = loop
         ? findDragTarget(
             x - TRACK_INSET,

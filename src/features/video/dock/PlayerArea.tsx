@@ -3,22 +3,23 @@ import { StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
+  type SharedValue,
 } from 'react-native-reanimated';
 import { spacing } from '../../../theme/tokens';
 import { CompactControls } from '../controls/CompactControls';
 import { WideControls } from '../controls/WideControls';
-import { PlayerWebView } from '../player/PlayerWebView';
-import { useVideoState } from '../session/VideoSessionContext';
 import {
   COMPACT_CONTROLS_HEIGHT,
   MIN_PLAYER_SIZE,
   PLAYER_ASPECT_RATIO,
   type DockLayout,
 } from './dockLayout';
+import { PlayerFrameContent } from './PlayerFrameContent';
 import { ResizeHandle } from './ResizeHandle';
 
 interface PlayerAreaProps {
   layout: DockLayout;
+  isResizing: SharedValue<boolean>;
   /** When false, the area has no height but keeps a mounted player. */
   isExpanded: boolean;
   shouldMountPlayer: boolean;
@@ -30,9 +31,13 @@ interface PlayerAreaProps {
   onResize: (playerHeight: number) => void;
 }
 
-/** The player keeps one position in this tree, because moving a WebView reloads it. */
+/**
+ * The player keeps one position in this tree, because moving a WebView reloads
+ * it. `collapsable={false}` keeps its native ancestors fixed as their styles change.
+ */
 export function PlayerArea({
   layout,
+  isResizing,
   isExpanded,
   shouldMountPlayer,
   capoHint,
@@ -42,11 +47,10 @@ export function PlayerArea({
   onResize,
 }: PlayerAreaProps): ReactNode {
   const { arrangement, playerHeight, maxPlayerWidth } = layout;
-  const mountKey = useVideoState(state => state.mountKey);
   const animatedHeight = useSharedValue(playerHeight);
   useLayoutEffect(
     () => animatedHeight.set(playerHeight),
-    [animatedHeight, playerHeight, arrangement],
+    [animatedHeight, playerHeight],
   );
   const frameStyle = useAnimatedStyle(() => ({
     height: animatedHeight.get(),
@@ -61,21 +65,24 @@ export function PlayerArea({
   const isVisible = isExpanded && !notice;
 
   return (
-    <View style={isExpanded ? styles.shrinkable : styles.collapsed}>
+    <View
+      collapsable={false}
+      style={isExpanded ? styles.expanded : styles.collapsed}
+    >
       <View
+        collapsable={false}
         aria-hidden={!isVisible}
         style={[styles.shrinkable, !isVisible && styles.invisible]}
       >
         <View style={styles[arrangement]}>
           <Animated.View
-            testID="video-player"
             style={[
               styles.frame,
               arrangement === 'stack' && styles.shrinkable,
               frameStyle,
             ]}
           >
-            {shouldMountPlayer && <PlayerWebView key={mountKey} />}
+            <PlayerFrameContent shouldMountPlayer={shouldMountPlayer} />
           </Animated.View>
           {isExpanded &&
             (arrangement === 'row' ? (
@@ -89,6 +96,7 @@ export function PlayerArea({
           <ResizeHandle
             layout={layout}
             animatedHeight={animatedHeight}
+            isResizing={isResizing}
             onResize={onResize}
           />
         )}
@@ -102,9 +110,10 @@ export function PlayerArea({
 
 const styles = StyleSheet.create({
   shrinkable: { flexShrink: 1 },
+  expanded: { flexGrow: 1, flexShrink: 1 },
   collapsed: { height: 0, overflow: 'hidden' },
   invisible: { opacity: 0, pointerEvents: 'none' },
-  frame: { minHeight: MIN_PLAYER_SIZE, backgroundColor: 'black' },
+  frame: { minHeight: MIN_PLAYER_SIZE },
   row: {
     flexDirection: 'row',
     gap: spacing.md,

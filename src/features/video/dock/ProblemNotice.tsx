@@ -17,7 +17,7 @@ import type { VideoProblem } from './usePlayerLifecycle';
 interface NoticeContent {
   icon: LucideIcon;
   title: string;
-  message: string;
+  message?: string;
   action?: 'Retry' | 'Edit link' | 'Open in YouTube';
 }
 
@@ -59,8 +59,7 @@ export const NOTICE_CONTENTS: Record<VideoProblem | 'resolved', NoticeContent> =
     },
     notEmbeddable: {
       icon: VideoOff,
-      title: 'Can’t be played here',
-      message: 'It may play on YouTube.',
+      title: 'This video can’t be played here',
       action: 'Open in YouTube',
     },
   };

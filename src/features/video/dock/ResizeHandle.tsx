@@ -24,12 +24,14 @@ interface ResizeHandleProps {
   layout: DockLayout;
   /** Written on every frame of a drag, without a render. */
   animatedHeight: SharedValue<number>;
+  isResizing: SharedValue<boolean>;
   onResize: (playerHeight: number) => void;
 }
 
 export function ResizeHandle({
-  layout: { playerHeight, maxPlayerHeight },
+  layout: { playerHeight, maxPlayerHeight, maxRowPlayerHeight },
   animatedHeight,
+  isResizing,
   onResize,
 }: ResizeHandleProps): ReactNode {
   const styles = useStyles();
@@ -42,20 +44,31 @@ export function ResizeHandle({
       'worklet';
       start.set({ height: animatedHeight.get(), pointerY: event.absoluteY });
     },
+    onActivate: () => {
+      'worklet';
+      isResizing.set(true);
+    },
     onUpdate: event => {
       'worklet';
       const { height, pointerY } = start.get();
-      animatedHeight.set(
+      const nextHeight = Math.round(
         clamp(
           height + event.absoluteY - pointerY,
           MIN_PLAYER_SIZE,
           maxPlayerHeight,
         ),
       );
+      const wasRow = animatedHeight.get() <= maxRowPlayerHeight;
+      const isRow = nextHeight <= maxRowPlayerHeight;
+      animatedHeight.set(nextHeight);
+      if (isRow !== wasRow) {
+        scheduleOnRN(onResize, nextHeight);
+      }
     },
     onDeactivate: () => {
       'worklet';
-      scheduleOnRN(onResize, Math.round(animatedHeight.get()));
+      isResizing.set(false);
+      scheduleOnRN(onResize, animatedHeight.get());
     },
   });
   const doubleTap = useTapGesture({

@@ -21,6 +21,8 @@ export interface DockLayout {
   playerHeight: number;
   maxPlayerHeight: number;
   maxPlayerWidth: number;
+  /** Above this player height, a `row` becomes a `stack`. */
+  maxRowPlayerHeight: number;
 }
 
 interface DockLayoutInput {
@@ -42,6 +44,7 @@ export function getDockLayout({
       arrangement: 'sidebar',
       playerHeight: MIN_PLAYER_SIZE,
       maxPlayerHeight: MIN_PLAYER_SIZE,
+      maxRowPlayerHeight: 0,
       maxPlayerWidth: Math.ceil(MIN_PLAYER_SIZE * PLAYER_ASPECT_RATIO),
     };
   }
@@ -60,11 +63,18 @@ export function getDockLayout({
   const rowHeights = getHeights(spacing.md);
   const rowPlayerWidth =
     availableWidth - WIDE_CONTROLS_MIN_WIDTH - 3 * spacing.md;
-  return rowPlayerWidth / rowHeights.playerHeight >= MIN_ROW_ASPECT_RATIO
-    ? { arrangement: 'row', ...rowHeights, maxPlayerWidth: rowPlayerWidth }
+  const maxRowPlayerHeight = Math.floor(rowPlayerWidth / MIN_ROW_ASPECT_RATIO);
+  return rowHeights.playerHeight <= maxRowPlayerHeight
+    ? {
+        arrangement: 'row',
+        ...rowHeights,
+        maxPlayerWidth: rowPlayerWidth,
+        maxRowPlayerHeight,
+      }
     : {
         arrangement: 'stack',
         ...getHeights(COMPACT_CONTROLS_HEIGHT),
         maxPlayerWidth: availableWidth,
+        maxRowPlayerHeight,
       };
 }

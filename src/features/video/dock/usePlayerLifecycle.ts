@@ -31,7 +31,8 @@ export function useShouldMountPlayer(
   isCovered: boolean,
 ): boolean {
   const session = useVideoSession();
-  const isHidden = !useIsScreenVisible() || isCovered || !isAvailable;
+  const isScreenVisible = useIsScreenVisible();
+  const isHidden = !isScreenVisible || isCovered || !isAvailable;
   const hasTransitionEnded = useHasTransitionEnded();
   const isReady = useVideoState(state => state.isReady);
 
@@ -40,5 +41,5 @@ export function useShouldMountPlayer(
     [session, isAvailable],
   );
   useEffect(() => setHidden(session, isHidden), [session, isHidden]);
-  return isReady || (isAvailable && hasTransitionEnded);
+  return isReady || (isAvailable && isScreenVisible && hasTransitionEnded);
 }

@@ -193,7 +193,7 @@ export function selectIsSectionLooped(
   );
 }
 
-export function selectRampProgress(state: VideoState): RampProgress {
+function selectRampProgress(state: VideoState): RampProgress {
   return getRampProgress(
     state.playbackRateRamp,
     state.isRampActive ? state.iterationCount : 0,

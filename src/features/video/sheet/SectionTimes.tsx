@@ -67,6 +67,9 @@ export function SectionTimes({
           onPress={() => addSyncPoint(session, sectionIndex)}
         >
           <Icon icon={BookmarkPlus} size={ACTION_ICON_SIZE} color="accent" />
+          <Text variant="caption" color="accent" maxFontSizeMultiplier={1.3}>
+            Mark
+          </Text>
         </LabelButton>
       ) : (
         <LabelButton
