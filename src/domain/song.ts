@@ -27,10 +27,18 @@ export function createIntegerSchema({
   return v.pipe(v.number(), v.integer(), v.minValue(min), v.maxValue(max));
 }
 
-// SQLite drivers cut a string at its first NUL character.
+const SURROGATES = /[\ud800-\udbff][\udc00-\udfff]|[\ud800-\udfff]/g;
+
+// SQLite drivers cut a string at its first NUL character, and can drop a byte
+// order mark or return a lone surrogate as three characters, exceeding a limit.
 const storableTextSchema = v.pipe(
   v.string(),
-  v.transform(text => text.replaceAll('\0', '')),
+  v.transform(text =>
+    text
+      .replaceAll('\0', '')
+      .replaceAll('\ufeff', '')
+      .replace(SURROGATES, match => (match.length === 2 ? match : '\ufffd')),
+  ),
 );
 
 /** Trimmed text of at most `maxLength` characters. `subject` starts the error message. */
