@@ -33,9 +33,19 @@ body,
 }
 
 /* A phone draws no focus ring around a text field. */
-#app input,
+input:not([type='checkbox']),
 #app textarea {
   outline: none;
+}
+
+/*
+ * On a phone a covered screen keeps its layout. Under `display: none` a
+ * FlashList measures its rows as 0 high, and then renders all of them.
+ */
+#app [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+  opacity: 0;
 }
 
 /* On a phone a multiline field grows with its text. */
