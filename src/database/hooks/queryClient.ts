@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { notifyManager, QueryClient } from '@tanstack/react-query';
 
 /** The key prefix of every query that reads several songs or playlists. */
 export const LISTS_KEY = 'lists';
@@ -15,4 +15,17 @@ export function createQueryClient(): QueryClient {
 
 export function invalidateLists(queryClient: QueryClient): Promise<void> {
   return queryClient.invalidateQueries({ queryKey: [LISTS_KEY] });
+}
+
+/**
+ * Unlike `resetQueries`, this lets every screen render without data before it
+ * reads again, which discards state that a screen derived from the old data.
+ */
+export async function resetAllQueries(queryClient: QueryClient): Promise<void> {
+  queryClient
+    .getQueryCache()
+    .getAll()
+    .forEach(query => query.reset());
+  await new Promise<void>(resolve => notifyManager.schedule(resolve));
+  await queryClient.refetchQueries({ type: 'active' });
 }

@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { discardFailedWrites } from '../../../database/hooks/failedWrites';
+import { resetAllQueries } from '../../../database/hooks/queryClient';
 import type { BackupMetadata } from '../../../domain/backup/metadata';
 import { useServices } from '../../../services/Services';
 import { useSessionStore } from '../session/SessionProvider';
@@ -48,7 +49,7 @@ export function useTransfer(kind: TransferKind): Transfer {
       const backup = await restoreArchive(services, context);
       // A retried write would apply a change from before the restore.
       discardFailedWrites();
-      queryClient.resetQueries();
+      resetAllQueries(queryClient);
       return backup;
     },
     [kind, queryClient, services, session],
