@@ -56,7 +56,10 @@ function formatDelay(seconds: number | null): string {
 /** `actionName` starts the offline message: "Import" gives "Import needs a connection". */
 export function describeApiError(error: unknown, actionName: string): Failure {
   if (!(error instanceof ApiError)) {
-    return createRetryableFailure(`${actionName} failed`, 'Please try again.');
+    return createRetryableFailure(
+      `${actionName} failed`,
+      'Check that the device has free storage, then try again.',
+    );
   }
   switch (error.code) {
     case 'offline':

@@ -73,10 +73,15 @@ function describeBillingError(
       message: 'You haven’t been charged.',
     };
   }
-  return describeApiError(
-    error.kind === 'offline' ? new ApiError('offline') : error.cause,
-    actionName,
-  );
+  const cause =
+    error.kind === 'offline' ? new ApiError('offline') : error.cause;
+  return cause instanceof ApiError
+    ? describeApiError(cause, actionName)
+    : {
+        title: `${actionName} failed`,
+        message: 'The store couldn’t complete the request.',
+        isRetryable: true,
+      };
 }
 
 /** Adds the failures of billing, backup and restore to those of `describeApiError`. */

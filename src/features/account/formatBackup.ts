@@ -30,7 +30,10 @@ export function formatSize(sizeBytes: number): string {
 
 /** `142 songs and 4 playlists`. */
 export function formatContents(backup: BackupMetadata): string {
-  return `${formatCount(backup.songCount, 'song')} and ${formatCount(backup.playlistCount, 'playlist')}`;
+  const songs = formatCount(backup.songCount, 'song');
+  return backup.playlistCount === 0
+    ? songs
+    : `${songs} and ${formatCount(backup.playlistCount, 'playlist')}`;
 }
 
 /** `142 songs · 4 playlists · 312 KB · from iPad`. */

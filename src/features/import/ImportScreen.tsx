@@ -36,7 +36,7 @@ export function ImportScreen(): ReactNode {
         <EmptyState
           drawing={<FretboardDrawing variant="brokenString" />}
           title="Import needs a connection"
-          message="You can search as soon as you’re back online. Your own songs work without one."
+          message="Search again when you’re back online. Your own songs still work."
         />
       );
     }
@@ -45,7 +45,7 @@ export function ImportScreen(): ReactNode {
         <EmptyState
           drawing={<FretboardDrawing />}
           title="Start from the lyrics"
-          message="Pick a track, then add your chords in the editor."
+          message="Pick a track, then add your chords."
         />
       );
     }
