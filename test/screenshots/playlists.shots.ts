@@ -108,6 +108,13 @@ captureState('playlist-dragging', async page => {
   await page.mouse.move(x, y - 90, { steps: 12 });
 });
 
+captureState('playlist-unreadable', async page => {
+  await openSampleList(page);
+  await getSongRow(page, 'Campfire').waitFor();
+  await setDatabaseFailures(page, { reads: true });
+  await getSongRow(page, 'Campfire').tap();
+});
+
 captureState('playlist-empty', async page => {
   await openApp(page, createPlaylistSeed([]));
   await openPlaylist(page);

@@ -5,7 +5,7 @@ export const MAX_TAB_COLUMN_COUNT = 80;
 // inline block, which a page break never splits. Their line heights are whole
 // pixels, because fractions shift the baseline from one block to the next.
 export const PRINT_STYLES = `
-@page { margin: 18mm; }
+@page { margin: 14mm 18mm; }
 body { margin: 0; font: 12pt/21px Georgia, 'Noto Serif', serif; color: #111; overflow-wrap: break-word; }
 h1, h2, p, pre { margin: 0; }
 h2, pre, .offset, .chord, .annotation { font-family: Menlo, 'Droid Sans Mono', monospace; }
@@ -15,8 +15,8 @@ h1 { font-size: 22pt; font-weight: normal; line-height: 1.2; }
 .notes { margin-top: 10pt; white-space: pre-wrap; }
 h2, .offset { font-size: 8.5pt; font-weight: normal; letter-spacing: 1pt; text-transform: uppercase; color: #555; }
 .offset { float: right; margin: 3pt 0 0 12pt; }
-section { margin-top: 14pt; }
-h2 { margin-bottom: 2pt; }
+section { margin-top: 12pt; }
+h2 { margin-bottom: 2pt; line-height: 16px; }
 .unbroken, .line, pre { page-break-inside: avoid; }
 .line { padding: 1.5pt 0; white-space: pre-wrap; }
 .word, .syllable { display: inline-block; max-width: 100%; vertical-align: bottom; }
