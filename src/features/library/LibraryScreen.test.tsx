@@ -67,5 +67,7 @@ it('deletes the song after confirmation', async () => {
   await requestDeletion('Alpha, Abe');
   await pressButton('Delete song');
 
-  await waitFor(() => expect(screen.queryByText('Alpha')).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByText('Alpha')).not.toBeOnTheScreen(),
+  );
 });
