@@ -100,6 +100,7 @@ test('keeps playing, at least 200×200 and uncovered, in every window size', asy
   for (const viewport of [
     ...Object.values(VIEWPORTS),
     { width: 375, height: 667 },
+    { width: 740, height: 336 },
   ]) {
     await page.setViewportSize(viewport);
     await expect
@@ -117,6 +118,9 @@ test('keeps playing, at least 200×200 and uncovered, in every window size', asy
         }),
       )
       .toBe(true);
+    await expect(getButton(page, 'Pause video')).toBeInViewport({
+      ratio: 0.99,
+    });
     await expect(getButton(page, 'Start autoscroll')).toBeInViewport({
       ratio: 1,
     });
@@ -152,6 +156,19 @@ test('collapsing pauses, and expanding reloads nothing', async ({ page }) => {
   await getButton(page, 'Show video').tap();
   await playVideo(page);
   expect(getLoadCount()).toBe(1);
+});
+
+test('the page pauses by itself when its document is hidden', async ({
+  page,
+}) => {
+  await openVideoSong(page);
+  await playVideo(page);
+  await getPlayerFrame(page).evaluate(({ contentDocument }) => {
+    Object.defineProperty(contentDocument, 'hidden', { value: true });
+    contentDocument.dispatchEvent(new Event('visibilitychange'));
+  });
+
+  await expectPlayerState(page, 'PAUSED');
 });
 
 test('a song that opens collapsed loads no player', async ({ page }) => {

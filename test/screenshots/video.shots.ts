@@ -81,7 +81,10 @@ captureVideo('speed-up', { study: STUDY }, async page => {
   await playVideo(page);
   await tapToggle(page, 'Speed up');
 });
-captureVideo('mark', {}, page => tapToggle(page, 'Mark'));
+captureVideo('mark', {}, async page => {
+  await playVideo(page);
+  await tapToggle(page, 'Mark');
+});
 captureVideo('mark-selected', { study: STUDY }, async page => {
   await playVideo(page);
   await pauseVideo(page);

@@ -25,8 +25,11 @@ import { retryLoad } from './session/playerConnection';
 import { useVideoSession } from './session/VideoSessionContext';
 import { ResumeScrollSyncButton } from './sheet/ResumeScrollSyncButton';
 
-/** The sheet keeps this height however large the dock is, including the toolbar. */
+/** The height, including the toolbar, that the dock leaves to the sheet. */
 const MIN_SHEET_HEIGHT = 140;
+/** On a small phone an open panel may take everything but the toolbar. */
+const TOOLBAR_HEIGHT = 70;
+const SMALL_PHONE_MAX_HEIGHT = 720;
 
 interface VideoDockProps {
   sections: Section[];
@@ -84,6 +87,8 @@ export function VideoDock({
     isExpanded && problem === null,
     isCovered,
   );
+  const minSheetHeight =
+    window.height > SMALL_PHONE_MAX_HEIGHT ? MIN_SHEET_HEIGHT : TOOLBAR_HEIGHT;
   const capoHint = formatCapoHint(transpose);
   const panel = (
     <StudyPanel
@@ -138,7 +143,7 @@ export function VideoDock({
           onResize={playerHeight => updatePreferences({ playerHeight })}
         />
       </View>
-      <View style={styles.sheet}>
+      <View style={[styles.container, { minHeight: minSheetHeight }]}>
         {isSidebar && problem === null && panel}
         <View style={styles.container}>
           <SheetViewport
@@ -163,5 +168,4 @@ const useStyles = createStylesHook(colors => ({
   top: { flexShrink: 1, borderBottomWidth: 1 },
   sidebar: { borderRightWidth: 1 },
   banner: { flexGrow: 1, gap: spacing.sm },
-  sheet: { flex: 1, minHeight: MIN_SHEET_HEIGHT },
 }));

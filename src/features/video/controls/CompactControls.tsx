@@ -26,7 +26,7 @@ export function CompactControls({
     state.durationSeconds > 0 && state.isReady ? '' : selectStatusText(state),
   );
   return (
-    <View>
+    <View style={styles.controls}>
       <View style={styles.timelineSlot}>
         <PlaybackNotice>
           <View style={styles.timelineRow}>
@@ -60,7 +60,14 @@ export function CompactControls({
 }
 
 const styles = StyleSheet.create({
-  timelineSlot: { paddingHorizontal: spacing.md },
+  controls: { flexShrink: 1 },
+  // The shortest landscape windows have no room for this row's full height.
+  timelineSlot: {
+    flexShrink: 1,
+    justifyContent: 'center',
+    overflow: 'hidden',
+    paddingHorizontal: spacing.md,
+  },
   timelineRow: {
     height: sizes.touchTarget,
     flexDirection: 'row',

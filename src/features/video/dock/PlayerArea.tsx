@@ -74,11 +74,16 @@ export function PlayerArea({
         aria-hidden={!isVisible}
         style={[styles.shrinkable, !isVisible && styles.invisible]}
       >
-        <View style={styles[arrangement]}>
+        <View
+          style={[
+            styles[arrangement],
+            arrangement === 'stack' && styles.shrinksFirst,
+          ]}
+        >
           <Animated.View
             style={[
               styles.frame,
-              arrangement === 'stack' && styles.shrinkable,
+              arrangement === 'stack' && styles.shrinksFirst,
               frameStyle,
             ]}
           >
@@ -120,10 +125,10 @@ const styles = StyleSheet.create({
     paddingTop: spacing.md,
     paddingHorizontal: spacing.md,
   },
-  // The player gives up its height before the panel below it has to scroll.
+  // The player gives up its height before anything below it does.
+  shrinksFirst: { flexShrink: 1000 },
   stack: {
-    flexShrink: 1000,
     minHeight: MIN_PLAYER_SIZE + COMPACT_CONTROLS_HEIGHT,
   },
-  sidebar: {},
+  sidebar: { flexShrink: 1 },
 });
