@@ -1,3 +1,4 @@
+import { v4 as createUuid } from 'uuid';
 import { migrateDatabase } from '../src/database/migrations';
 import {
   countPlaylists,
@@ -10,7 +11,7 @@ import {
 } from '../src/database/settingsRepository';
 import { insertSongs, listSongSummaries } from '../src/database/songRepository';
 import { createSong } from '../src/domain/createSong';
-import { createPlaylist, createPlaylistEntry } from '../src/domain/playlist';
+import { createPlaylist } from '../src/domain/playlist';
 import type { Settings } from '../src/domain/settings';
 import type { Song } from '../src/domain/song';
 import type { Database } from '../src/services/Database';
@@ -43,7 +44,7 @@ async function seedPlaylists(
       if (songId === undefined) {
         throw new Error(`Playlist "${name}" names unknown song "${title}"`);
       }
-      return createPlaylistEntry(playlist.id, songId, position);
+      return { id: createUuid(), playlistId: playlist.id, songId, position };
     });
     return [
       createInsertPlaylistStatement(playlist),

@@ -5,6 +5,7 @@ import { createStylesHook } from '../theme/ThemeProvider';
 import { spacing } from '../theme/tokens';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 interface NoticeProps {
   icon: LucideIcon;
@@ -26,10 +27,10 @@ export function Notice({
   children,
 }: NoticeProps): ReactNode {
   const styles = useStyles();
+  useAnnouncement(title);
   return (
     <View
       role={isError ? 'alert' : 'status'}
-      aria-live="polite"
       style={[styles.notice, isError && styles.error, style]}
     >
       <Icon icon={icon} color={isError ? 'accent' : 'text'} />

@@ -23,7 +23,8 @@ export function Slider({
   const colors = useColors();
   return (
     <NativeSlider
-      aria-label={label}
+      accessibilityLabel={label}
+      accessibilityValue={{ ...range, now: value, text: String(value) }}
       aria-valuemin={range.min}
       aria-valuemax={range.max}
       aria-valuenow={value}

@@ -55,6 +55,9 @@ export function SwipeableRow({
         <Pressable
           role="button"
           aria-hidden={!isOpen}
+          // This Pressable passes no aria-* prop on to the native view.
+          accessibilityElementsHidden={!isOpen}
+          importantForAccessibility={isOpen ? 'yes' : 'no-hide-descendants'}
           focusable={isOpen}
           onPress={() => {
             swipeableRef.current?.close();
@@ -71,7 +74,7 @@ export function SwipeableRow({
     >
       <Pressable
         role="button"
-        aria-label={label}
+        accessibilityLabel={label}
         accessibilityActions={[{ name: 'swipeAction', label: actionLabel }]}
         onAccessibilityAction={event => {
           if (event.nativeEvent.actionName === 'swipeAction') {

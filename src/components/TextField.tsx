@@ -3,6 +3,7 @@ import { TextInput, View, type TextInputProps } from 'react-native';
 import { createStylesHook, useColors } from '../theme/ThemeProvider';
 import { MAX_FONT_SCALE, sizes, spacing, textStyles } from '../theme/tokens';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 export interface TextFieldProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -31,6 +32,7 @@ export function TextField({
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
   const message = error ?? hint;
+  useAnnouncement(error);
   return (
     <View>
       {!isLabelHidden && (
@@ -70,7 +72,6 @@ export function TextField({
           variant="caption"
           color={error === undefined ? 'textSecondary' : 'accent'}
           role={error === undefined ? undefined : 'alert'}
-          aria-live="polite"
           style={styles.message}
         >
           {message}

@@ -71,13 +71,11 @@ it('changes only the given preference', async () => {
     fontSize: 30,
   });
 
-  await updateSongPreferences(database, song.id, { transpose: -2 });
+  const changes = { transpose: -2, updatedAt: '2030-01-01T00:00:00.000Z' };
 
-  expect(await getSong(database, song.id)).toEqual({
-    ...song,
-    transpose: -2,
-    updatedAt: expect.any(String),
-  });
+  await updateSongPreferences(database, song.id, changes);
+
+  expect(await getSong(database, song.id)).toEqual({ ...song, ...changes });
 });
 
 it('does not list a deleted song', async () => {

@@ -112,14 +112,14 @@ export function updateSongContent(
 export function updateSongPreferences(
   database: Database,
   songId: string,
-  changes: Partial<SongPreferences>,
+  changes: Partial<SongPreferences> & Pick<Song, 'updatedAt'>,
 ): Promise<void> {
   const statements = [
     createUpdateStatement(songId, {
       transpose: changes.transpose,
       font_size: changes.fontSize,
       scroll_speed: changes.scrollSpeed,
-      updated_at: new Date().toISOString(),
+      updated_at: changes.updatedAt,
     }),
   ];
   if (changes.videoStudy !== undefined) {

@@ -48,14 +48,6 @@ export function createPlaylist(name: string, position: number): Playlist {
   return { id: createUuid(), name, position, createdAt: now, updatedAt: now };
 }
 
-export function createPlaylistEntry(
-  playlistId: string,
-  songId: string,
-  position: number,
-): PlaylistEntry {
-  return { id: createUuid(), playlistId, songId, position };
-}
-
 /** Returns a copy of `items` with the item at `fromIndex` moved to `toIndex`. */
 export function moveItem<Item>(
   items: readonly Item[],

@@ -16,8 +16,8 @@ export const SCROLL_SPEED_RANGE: IntegerRange = { min: 1, max: 10 };
 
 export const MAX_TITLE_LENGTH = 200;
 export const MAX_AUTHOR_LENGTH = 120;
-export const MAX_NOTES_LENGTH = 20_000;
-export const MAX_VIDEO_URL_LENGTH = 2_000;
+const MAX_NOTES_LENGTH = 20_000;
+const MAX_VIDEO_URL_LENGTH = 2_000;
 export const MAX_BODY_BYTES = 200 * 1024;
 
 export function createIntegerSchema({

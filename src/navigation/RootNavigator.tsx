@@ -26,7 +26,14 @@ export function RootNavigator(): ReactNode {
   };
   return (
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+      <Stack.Navigator
+        screenOptions={{
+          headerShown: false,
+          animation,
+          // From iOS 26 a swipe anywhere means Back, which competes with sliders and tab blocks.
+          fullScreenGestureEnabled: false,
+        }}
+      >
         <Stack.Screen name="Home" component={HomeTabs} />
         <Stack.Screen
           name="Song"

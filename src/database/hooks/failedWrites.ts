@@ -18,9 +18,15 @@ export async function runWrite(key: string, write: Write): Promise<void> {
   }
 }
 
-export async function retryFailedWrites(): Promise<void> {
+export function hasFailedWrites(writes: Record<string, Write>): boolean {
+  return Object.keys(writes).length > 0;
+}
+
+/** Returns whether every write is stored now. */
+export async function retryFailedWrites(): Promise<boolean> {
   const failedWrites = Object.entries(useFailedWrites.getState());
   await Promise.all(failedWrites.map(([key, write]) => runWrite(key, write)));
+  return !hasFailedWrites(useFailedWrites.getState());
 }
 
 export function discardFailedWrite(key: string): void {

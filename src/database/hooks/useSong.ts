@@ -7,6 +7,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useCallback } from 'react';
+import { changePreferences } from '../../domain/changePreferences';
 import type { Song, SongPreferences } from '../../domain/song';
 import type { Database } from '../../services/Database';
 import { useServices } from '../../services/Services';
@@ -57,9 +58,14 @@ export function useUpdateSongPreferences(
         return;
       }
       const changes = getChanges(song);
-      queryClient.setQueryData(getSongKey(songId), { ...song, ...changes });
+      const changedSong = changePreferences(song, changes);
+      const { updatedAt } = changedSong;
+      queryClient.setQueryData(getSongKey(songId), changedSong);
       runWrite(getWriteKey(songId, Object.keys(changes)), async () => {
-        await updateSongPreferences(database, songId, changes);
+        await updateSongPreferences(database, songId, {
+          ...changes,
+          updatedAt,
+        });
         // Lists show the offset, and no other preference.
         if (changes.transpose !== undefined) {
           invalidateLists(queryClient);

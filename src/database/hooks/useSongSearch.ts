@@ -1,5 +1,6 @@
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo } from 'react';
+import { useDebouncedValue } from '../../services/useDebouncedValue';
 import { useServices } from '../../services/Services';
 import {
   findMatchingRowIds,
@@ -21,21 +22,12 @@ export interface SongSearch {
   loadNextPage: () => void;
 }
 
-function useDebouncedQuery(text: string): string {
-  const query = text.trim();
-  const [debouncedQuery, setDebouncedQuery] = useState('');
-  useEffect(() => {
-    const delayMs = query === '' ? 0 : DEBOUNCE_MS;
-    const timer = setTimeout(() => setDebouncedQuery(query), delayMs);
-    return () => clearTimeout(timer);
-  }, [query]);
-  return debouncedQuery;
-}
-
 /** Searches the archive for `text` once typing pauses. */
 export function useSongSearch(text: string): SongSearch {
   const { database } = useServices();
-  const query = useDebouncedQuery(text);
+  const typedQuery = text.trim();
+  // Clearing the field takes effect at once.
+  const query = useDebouncedValue(typedQuery, typedQuery ? DEBOUNCE_MS : 0);
   const search = useInfiniteQuery({
     queryKey: [LISTS_KEY, 'search', query],
     queryFn: async ({ pageParam: startIndex }) => {

@@ -49,6 +49,8 @@ export function useSongSummaries(): UseQueryResult<SongSummary[]> {
     queryFn: () => readAllPages(database),
     enabled: hasAllSongs || firstPage.isSuccess,
     structuralSharing: false,
+    // Eviction behind a long-open song would lose the list's scroll position.
+    gcTime: Infinity,
     subscribed,
   });
   return allSongs.isPending ? firstPage : allSongs;

@@ -1,4 +1,5 @@
 import { formatOffset } from '../chords/offset';
+import { formatCount } from '../formatCount';
 
 const SEMITONES_PER_OCTAVE = 12;
 const MAX_CAPO_FRET = 7;
@@ -13,6 +14,5 @@ export function formatCapoHint(offset: number): string | null {
   if (fretCount > MAX_CAPO_FRET) {
     return `${prefix} The video is in the original key.`;
   }
-  const unit = fretCount === 1 ? 'fret' : 'frets';
-  return `${prefix} Capo up ${fretCount} ${unit} to match the video.`;
+  return `${prefix} Capo up ${formatCount(fretCount, 'fret')} to match the video.`;
 }

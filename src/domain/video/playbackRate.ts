@@ -9,7 +9,7 @@ import {
 export const PRESET_RATES = [0.5, 0.75, 1, 1.25];
 const RAMP_TARGET_RATE = 1;
 
-export function roundRate(rate: number): number {
+function roundRate(rate: number): number {
   return Math.round(rate * 100) / 100;
 }
 

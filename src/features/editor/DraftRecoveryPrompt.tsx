@@ -39,7 +39,10 @@ export function DraftRecoveryPrompt(): ReactNode {
       onConfirm={() => navigation.navigate('Editor', offer.target)}
       onClose={() => {
         setOffer(null);
-        clearInterruptedTarget(keyValueStore);
+        // An imported draft has no other way back, so the next launch offers it again.
+        if (!offer.target.importedSong) {
+          clearInterruptedTarget(keyValueStore);
+        }
       }}
     />
   );

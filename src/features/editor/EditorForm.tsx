@@ -26,7 +26,7 @@ import { EditorNotice } from './EditorNotice';
 import { SavePromptDialog } from './SavePromptDialog';
 import { SheetPreview } from './SheetPreview';
 import { useConversion } from './useConversion';
-import { useDebouncedValue } from './useDebouncedValue';
+import { useDebouncedValue } from '../../services/useDebouncedValue';
 import { useEditorExit } from './useEditorExit';
 import { useFieldFocus } from './useFieldFocus';
 import { useIsKeyboardVisible } from './useIsKeyboardVisible';
@@ -77,13 +77,13 @@ export function EditorForm({
   const visibleErrors = areAllErrorsShown
     ? errors
     : selectEarlyErrors(errors, fields, activeField);
-  const settledBody = useDebouncedValue(fields.body, PARSE_DELAY_MS);
+  const debouncedBody = useDebouncedValue(fields.body, PARSE_DELAY_MS);
   const sheet = useMemo(
-    () => parseSheet(settledBody.slice(0, MAX_BODY_BYTES)),
-    [settledBody],
+    () => parseSheet(debouncedBody.slice(0, MAX_BODY_BYTES)),
+    [debouncedBody],
   );
 
-  const conversion = useConversion(fields, settledBody, setFields);
+  const conversion = useConversion(fields, debouncedBody, setFields);
   const saveFlow = useSaveFlow({
     song,
     source: target.importedSong ? 'web' : 'manual',
@@ -112,7 +112,7 @@ export function EditorForm({
   }
 
   /** A phone has no room for the details, the body and the keyboard at once. */
-  function makeRoomForBody(): void {
+  function collapseDetailsIfCompact(): void {
     if (isCompact) {
       setAreDetailsExpanded(false);
     }
@@ -122,7 +122,7 @@ export function EditorForm({
     setMode(nextMode);
     if (nextMode === 'preview') {
       Keyboard.dismiss();
-      makeRoomForBody();
+      collapseDetailsIfCompact();
     }
   }
 
@@ -196,7 +196,7 @@ export function EditorForm({
           onChange={text => changeField('body', text)}
           onFocus={() => {
             setActiveField('body');
-            makeRoomForBody();
+            collapseDetailsIfCompact();
           }}
         />
       </View>

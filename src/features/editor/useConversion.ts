@@ -29,10 +29,10 @@ export interface Conversion {
   decline: () => void;
 }
 
-/** `settledBody` is the body as of the last pause in typing. */
+/** `debouncedBody` is the body as of the last pause in typing. */
 export function useConversion(
   fields: EditorFields,
-  settledBody: string,
+  debouncedBody: string,
   setFields: (fields: EditorFields) => void,
 ): Conversion {
   const [applied, setApplied] = useState<{
@@ -41,8 +41,8 @@ export function useConversion(
   } | null>(null);
   const [isDeclined, setIsDeclined] = useState(false);
   const isAvailable = useMemo(
-    () => convertFields(createFields({ body: settledBody })) !== null,
-    [settledBody],
+    () => convertFields(createFields({ body: debouncedBody })) !== null,
+    [debouncedBody],
   );
 
   function convert(): void {

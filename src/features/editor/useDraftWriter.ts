@@ -15,9 +15,13 @@ export function useDraftWriter(
   const writtenFieldsRef = useRef<EditorFields | null>(null);
 
   const synchronizeDraft = useEffectEvent(() => {
+    // Also true on mount without changes, so a draft that failed to load is kept.
+    if (unsavedFields === writtenFieldsRef.current) {
+      return;
+    }
     if (unsavedFields === null) {
       deleteDraft(keyValueStore, target);
-    } else if (unsavedFields !== writtenFieldsRef.current) {
+    } else {
       writeDraft(keyValueStore, target, unsavedFields);
     }
     writtenFieldsRef.current = unsavedFields;

@@ -1,10 +1,6 @@
 import { useState, type ReactNode } from 'react';
-import {
-  StyleSheet,
-  View,
-  type AccessibilityActionEvent,
-  type GestureResponderEvent,
-} from 'react-native';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { getAdjustableProps } from '../../components/getAdjustableProps';
 import { Text } from '../../components/Text';
 import { OTHER_INITIAL } from '../../domain/search/sortKey';
 import { sizes, spacing } from '../../theme/tokens';
@@ -48,22 +44,20 @@ export function AlphabetIndex({
     setIsTouched(true);
   }
 
-  function handleAction({ nativeEvent }: AccessibilityActionEvent): void {
-    const step = nativeEvent.actionName === 'increment' ? 1 : -1;
-    selectInitial(initials[initials.indexOf(selectedInitial) + step]);
-  }
+  const adjustableProps = getAdjustableProps(
+    {
+      label: 'Jump to authors by letter',
+      min: 0,
+      max: LETTERS.length - 1,
+      now: LETTERS.indexOf(selectedInitial),
+      text: selectedInitial,
+    },
+    step => selectInitial(initials[initials.indexOf(selectedInitial) + step]),
+  );
 
   return (
     <View
-      accessible
-      role="slider"
-      aria-label="Jump to authors by letter"
-      aria-valuetext={selectedInitial}
-      aria-valuemin={0}
-      aria-valuemax={LETTERS.length - 1}
-      aria-valuenow={LETTERS.indexOf(selectedInitial)}
-      accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
-      onAccessibilityAction={handleAction}
+      {...adjustableProps}
       onLayout={event => setHeight(event.nativeEvent.layout.height)}
       onStartShouldSetResponder={() => true}
       onResponderTerminationRequest={() => false}

@@ -31,7 +31,7 @@ export function SearchResultList({
         <Text
           variant="label"
           color="textSecondary"
-          aria-live="polite"
+          accessibilityLiveRegion="polite"
           style={styles.count}
         >
           {formatCount(search.matchCount, 'match', 'matches')}

@@ -9,8 +9,8 @@ import { getStepActionProps } from './getStepActionProps';
 
 /** Critically damped, so that a dropped row eases in without oscillating. */
 const DROP_ANIMATION = { duration: 120, dampingRatio: 1 };
-/** Leaves horizontal movement to swipeable rows. */
-const DRAG_ACTIVATION_DISTANCE = 8;
+/** Leaves horizontal movement to swipeable rows, and lets iOS start a scroll first. */
+const DRAG_ACTIVATION_DISTANCE = 20;
 /** In viewport heights. Each mounted row is rendered again after a move. */
 const WINDOW_SIZE = 5;
 
@@ -58,7 +58,7 @@ export function ReorderableList<Item extends { id: string }>({
     return (
       <Pressable
         role="button"
-        aria-label={`Reorder ${getItemName(item)}`}
+        accessibilityLabel={`Reorder ${getItemName(item)}`}
         testID="drag-handle"
         {...getStepActionProps(MOVE_ACTIONS, index, items.length, toIndex =>
           onMove(item, toIndex),

@@ -39,16 +39,16 @@ export function SongSwipeArea({
 
   function finishSwipe(swipe: Swipe, isCanceled: boolean): void {
     const step = isCanceled ? 0 : getSwipeStep(swipe);
-    const settle = withTiming(0, { duration: ANIMATION_DURATION_MS });
+    const resetAnimation = withTiming(0, { duration: ANIMATION_DURATION_MS });
     if (step === 0) {
-      shift.set(settle);
+      shift.set(resetAnimation);
     } else if (step === 1 ? hasNext : hasPrevious) {
       playlistNavigation?.showSongAt(currentIndex + step);
     } else {
-      const nudge = withTiming(-step * BOUNCE_SHIFT, {
+      const bounceAnimation = withTiming(-step * BOUNCE_SHIFT, {
         duration: ANIMATION_DURATION_MS / 2,
       });
-      shift.set(withSequence(nudge, settle));
+      shift.set(withSequence(bounceAnimation, resetAnimation));
     }
   }
 

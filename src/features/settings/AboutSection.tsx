@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactNode } from 'react';
-import { Linking, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { version } from '../../../package.json';
 import { LabeledSection } from '../../components/LabeledSection';
 import { LinkRow } from '../../components/LinkRow';
 import { Text } from '../../components/Text';
+import { openExternalUrl } from '../../services/openExternalUrl';
 import { spacing } from '../../theme/tokens';
 
 const YOUTUBE_TERMS_URL = 'https://www.youtube.com/t/terms';
@@ -24,12 +25,12 @@ export function AboutSection(): ReactNode {
       <LinkRow
         title="YouTube Terms of Service"
         icon={ExternalLink}
-        onPress={() => Linking.openURL(YOUTUBE_TERMS_URL)}
+        onPress={() => openExternalUrl(YOUTUBE_TERMS_URL)}
       />
       <LinkRow
         title="Google Privacy Policy"
         icon={ExternalLink}
-        onPress={() => Linking.openURL(GOOGLE_PRIVACY_URL)}
+        onPress={() => openExternalUrl(GOOGLE_PRIVACY_URL)}
       />
       <LinkRow
         title="Font licences"

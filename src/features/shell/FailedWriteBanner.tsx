@@ -1,9 +1,11 @@
+import { useQueryClient } from '@tanstack/react-query';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactNode } from 'react';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import {
+  hasFailedWrites,
   retryFailedWrites,
   useFailedWrites,
 } from '../../database/hooks/failedWrites';
@@ -11,18 +13,20 @@ import { useColors } from '../../theme/ThemeProvider';
 
 export function FailedWriteBanner(): ReactNode {
   const colors = useColors();
-  const hasFailedWrites = useFailedWrites(
-    writes => Object.keys(writes).length > 0,
-  );
+  const queryClient = useQueryClient();
+  const isVisible = useFailedWrites(hasFailedWrites);
   const [isRetrying, setIsRetrying] = useState(false);
 
   async function retryWrites(): Promise<void> {
     setIsRetrying(true);
-    await retryFailedWrites();
+    // A query that was read again since the failure still holds the old value.
+    if (await retryFailedWrites()) {
+      await queryClient.invalidateQueries();
+    }
     setIsRetrying(false);
   }
 
-  if (!hasFailedWrites) {
+  if (!isVisible) {
     return null;
   }
   return (

@@ -43,7 +43,11 @@ export function HintDialog({ song, onClose }: HintDialogProps): ReactNode {
   if (!playableChords?.length) {
     return (
       <ConfirmDialog
-        title="Choose your chords in Settings"
+        title={
+          settings.isError
+            ? 'Your chords couldn’t be loaded'
+            : 'Choose your chords in Settings'
+        }
         message="Mark the chords you can play, and the lightbulb finds the key that uses the most of them."
         cancelLabel="Not now"
         confirmLabel="Open Settings"

@@ -45,7 +45,7 @@ export function TransposeControls({
       {renderStepButton(-1, 'Transpose down')}
       <Text
         role="status"
-        aria-live="polite"
+        accessibilityLiveRegion="polite"
         aria-label={`Transposition ${formatOffset(song.transpose)}`}
         testID="offset"
         variant="chord"

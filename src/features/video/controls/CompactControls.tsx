@@ -20,7 +20,7 @@ export function CompactControls({
 }: {
   onCollapse: () => void;
 }): ReactNode {
-  const hasRoomForRate = useWindowDimensions().width >= FULL_ROW_MIN_WIDTH;
+  const isRateButtonVisible = useWindowDimensions().width >= FULL_ROW_MIN_WIDTH;
   // Without a duration there is no scale to draw the loop on.
   const statusText = useVideoState(state =>
     state.durationSeconds > 0 && state.isReady ? '' : selectStatusText(state),
@@ -51,7 +51,7 @@ export function CompactControls({
       </View>
       <View style={styles.transport}>
         <TransportButtons onCollapse={onCollapse}>
-          {hasRoomForRate && <CurrentRateButton />}
+          {isRateButtonVisible && <CurrentRateButton />}
           <LoopIconToggle />
         </TransportButtons>
       </View>

@@ -13,7 +13,7 @@ import { sizes, spacing } from '../../../theme/tokens';
 import { dragLoopBoundary } from '../session/loopActions';
 import { useVideoSession } from '../session/VideoSessionContext';
 import { formatTrackPercent } from './formatTrackPercent';
-import { getAdjustableProps } from './getAdjustableProps';
+import { getAdjustableProps } from '../../../components/getAdjustableProps';
 import type { TimelineDrag } from './useTimelineGesture';
 
 const RANGE_HEIGHT = 24;

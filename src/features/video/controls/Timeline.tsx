@@ -9,11 +9,11 @@ import Animated, {
 import { formatTime } from '../../../domain/video/formatTime';
 import { createStylesHook } from '../../../theme/ThemeProvider';
 import { sizes } from '../../../theme/tokens';
-import { skip } from '../session/playbackActions';
+import { skipInterval } from '../session/playbackActions';
 import { useVideoSession, useVideoState } from '../session/VideoSessionContext';
 import { selectEnabledLoop } from '../session/videoState';
 import { formatTrackPercent } from './formatTrackPercent';
-import { getAdjustableProps } from './getAdjustableProps';
+import { getAdjustableProps } from '../../../components/getAdjustableProps';
 import { LoopRange } from './LoopRange';
 import { useElapsedSeconds } from './useElapsedSeconds';
 import { TRACK_INSET, useTimelineGesture } from './useTimelineGesture';
@@ -128,7 +128,7 @@ function PositionSlider(): ReactNode {
           now: elapsedSeconds,
           text: formatTime(elapsedSeconds),
         },
-        direction => skip(session, direction),
+        direction => skipInterval(session, direction),
       )}
     />
   );

@@ -7,7 +7,11 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../components/Button';
-import { skip, SKIP_SECONDS, togglePlayback } from '../session/playbackActions';
+import {
+  skipInterval,
+  SKIP_SECONDS,
+  togglePlayback,
+} from '../session/playbackActions';
 import { useVideoSession, useVideoState } from '../session/VideoSessionContext';
 import {
   selectCanStudy,
@@ -43,7 +47,7 @@ export function TransportButtons({
         icon={RotateCcw}
         label={`Back ${SKIP_SECONDS} seconds`}
         disabled={!canSkip}
-        onPress={() => skip(session, -1)}
+        onPress={() => skipInterval(session, -1)}
       />
       <IconButton
         icon={isPlaying ? Pause : Play}
@@ -55,7 +59,7 @@ export function TransportButtons({
         icon={RotateCw}
         label={`Forward ${SKIP_SECONDS} seconds`}
         disabled={!canSkip}
-        onPress={() => skip(session, 1)}
+        onPress={() => skipInterval(session, 1)}
       />
       <View style={styles.middle}>{children}</View>
       <IconButton

@@ -13,15 +13,15 @@ import { scheduleOnRN } from 'react-native-worklets';
 import type { LoopBoundary } from '../../../domain/video/loop';
 import type { Loop } from '../../../domain/video/videoStudy';
 import { dragLoopBoundary } from '../session/loopActions';
-import { seek } from '../session/playbackActions';
+import { seekToTime } from '../session/playbackActions';
 import { useVideoSession } from '../session/VideoSessionContext';
 
 /** Room at both ends of the track for the playhead. */
 export const TRACK_INSET = 8;
 const DRAG_THRESHOLD = 3;
 /** A boundary's target lies mostly outside the loop, so a short loop keeps both. */
-const BOUNDARY_OUTER_REACH = 36;
-const BOUNDARY_INNER_REACH = 12;
+const BOUNDARY_OUTER_HIT_SLOP = 36;
+const BOUNDARY_INNER_HIT_SLOP = 12;
 
 export type DragTarget = LoopBoundary | 'playhead';
 
@@ -47,8 +47,8 @@ export function findDragTarget(
   const isStart = pointerX < (startX + endX) / 2;
   const outwardDistance = isStart ? startX - pointerX : pointerX - endX;
   const isInReach =
-    outwardDistance <= BOUNDARY_OUTER_REACH &&
-    outwardDistance >= -BOUNDARY_INNER_REACH;
+    outwardDistance <= BOUNDARY_OUTER_HIT_SLOP &&
+    outwardDistance >= -BOUNDARY_INNER_HIT_SLOP;
   const isPlayheadNearer =
     Math.abs(pointerX - playheadX) + DRAG_THRESHOLD < Math.abs(outwardDistance);
   if (!isInReach || isPlayheadNearer) {
@@ -64,7 +64,10 @@ export function useTimelineGesture(
 ): { gesture: ComposedGesture; drag: SharedValue<TimelineDrag | null> } {
   const session = useVideoSession();
   const drag = useSharedValue<TimelineDrag | null>(null);
-  const grab = useSharedValue<{ target: DragTarget; offsetSeconds: number }>({
+  const dragOrigin = useSharedValue<{
+    target: DragTarget;
+    offsetSeconds: number;
+  }>({
     target: 'playhead',
     offsetSeconds: 0,
   });
@@ -73,7 +76,7 @@ export function useTimelineGesture(
     session.setState({ scrubSeconds });
   const commitDrag = ({ target, timeSeconds }: TimelineDrag) => {
     if (target === 'playhead') {
-      seek(session, timeSeconds);
+      seekToTime(session, timeSeconds);
     } else {
       dragLoopBoundary(session, target, timeSeconds);
     }
@@ -104,11 +107,11 @@ export function useTimelineGesture(
         loop && target !== 'playhead'
           ? Math.min(loop[target], durationSeconds) - getSeconds(x)
           : 0;
-      grab.set({ target, offsetSeconds });
+      dragOrigin.set({ target, offsetSeconds });
     },
     onUpdate: ({ x }) => {
       'worklet';
-      const { target, offsetSeconds } = grab.get();
+      const { target, offsetSeconds } = dragOrigin.get();
       const timeSeconds = clamp(
         getSeconds(x) + offsetSeconds,
         0,

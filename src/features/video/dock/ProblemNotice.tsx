@@ -10,7 +10,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
 import { formatWatchUrl } from '../../../domain/video/parseVideoLink';
-import { openExternalUrl } from '../player/openExternalUrl';
+import { openExternalUrl } from '../../../services/openExternalUrl';
 import { useVideoSession } from '../session/VideoSessionContext';
 import type { VideoProblem } from './usePlayerLifecycle';
 

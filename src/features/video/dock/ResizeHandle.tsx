@@ -14,7 +14,7 @@ import {
 import { scheduleOnRN } from 'react-native-worklets';
 import { createStylesHook } from '../../../theme/ThemeProvider';
 import { sizes, spacing } from '../../../theme/tokens';
-import { getAdjustableProps } from '../controls/getAdjustableProps';
+import { getAdjustableProps } from '../../../components/getAdjustableProps';
 import { HANDLE_HEIGHT, MIN_PLAYER_SIZE, type DockLayout } from './dockLayout';
 
 const DRAG_THRESHOLD = 4;

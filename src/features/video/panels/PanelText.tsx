@@ -6,7 +6,11 @@ import { PANEL_ITEM_STYLE } from './panelItemStyle';
 /** An instruction that takes most of the free width in a panel's row. */
 export function PanelText({ children }: { children: string }): ReactNode {
   return (
-    <Text variant="caption" aria-live="polite" style={styles.text}>
+    <Text
+      variant="caption"
+      accessibilityLiveRegion="polite"
+      style={styles.text}
+    >
       {children}
     </Text>
   );

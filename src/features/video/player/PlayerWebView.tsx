@@ -5,14 +5,14 @@ import type {
   WebViewHandle,
   WebViewLoadRequest,
 } from '../../../services/WebView';
-import { pause } from '../session/playbackActions';
+import { pausePlayback } from '../session/playbackActions';
 import {
   connectPlayer,
   type PlayerConnection,
 } from '../session/playerConnection';
 import { useVideoSession } from '../session/VideoSessionContext';
 import { createPlayerHtml } from './createPlayerHtml';
-import { openExternalUrl } from './openExternalUrl';
+import { openExternalUrl } from '../../../services/openExternalUrl';
 
 /** YouTube identifies an embedding app by its application ID in the Referer. */
 const BASE_URL = 'https://com.strumleaf.app/';
@@ -66,7 +66,7 @@ export const PlayerWebView = memo(function PlayerWebView(): ReactNode {
       onError={() => connectionRef.current?.handleLoadError()}
       onShouldStartLoadWithRequest={shouldStartLoad}
       onOpenWindow={event => {
-        pause(session);
+        pausePlayback(session);
         openExternalUrl(event.nativeEvent.targetUrl);
       }}
       onRenderProcessGone={handleProcessTermination}

@@ -12,9 +12,9 @@ import {
   toggleRamp,
 } from './loopActions';
 import {
-  seek,
+  seekToTime,
   selectPlaybackRate,
-  skip,
+  skipInterval,
   togglePlayback,
 } from './playbackActions';
 
@@ -129,7 +129,7 @@ describe('loop', () => {
       positionSeconds: 10,
       loop: LOOP,
     });
-    seek(session, 60);
+    seekToTime(session, 60);
     advanceSeconds(2);
 
     expect(player.getExactTime()).toBeGreaterThan(60);
@@ -141,7 +141,7 @@ describe('loop', () => {
       positionSeconds: 11,
       loop: LOOP,
     });
-    skip(session, direction);
+    skipInterval(session, direction);
 
     expect(session.state).toMatchObject({ positionSeconds: 10, loop: LOOP });
   });

@@ -19,7 +19,7 @@ import {
   estimatePosition,
   playFrom,
   requestPlaybackRate,
-  seek,
+  seekToTime,
 } from './playbackActions';
 import type { VideoSession } from './VideoSession';
 import {
@@ -57,7 +57,7 @@ export function toggleLoop(session: VideoSession): void {
       positionSeconds < loop.startSeconds ||
       positionSeconds >= loop.endSeconds
     ) {
-      seek(session, loop.startSeconds);
+      seekToTime(session, loop.startSeconds);
     }
     replaceLoop(session, { ...loop, isEnabled: true });
   } else if (syncPoint) {
@@ -131,7 +131,7 @@ function previewLoopBoundary(
 ): void {
   const loop = selectEnabledLoop(session.state);
   if (loop && selectIsPlaying(session.state)) {
-    seek(
+    seekToTime(
       session,
       boundary === 'startSeconds'
         ? loop.startSeconds
@@ -243,6 +243,6 @@ export function updateRamp(
   const loop = selectEnabledLoop(session.state);
   if (loop) {
     restartRamp(session);
-    seek(session, loop.startSeconds);
+    seekToTime(session, loop.startSeconds);
   }
 }

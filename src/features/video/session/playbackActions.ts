@@ -21,14 +21,14 @@ export function estimatePosition({ state }: VideoSession): number {
   return state.positionSeconds + (elapsedMs / 1000) * state.playbackRate;
 }
 
-export function pause(session: VideoSession): void {
+export function pausePlayback(session: VideoSession): void {
   session.sendCommand({ type: 'pause' });
 }
 
 export function togglePlayback(session: VideoSession): void {
   const { isReady } = session.state;
   if (selectIsPlaying(session.state)) {
-    pause(session);
+    pausePlayback(session);
   } else {
     session.setState({ isScrollSyncSuspended: false });
     session.sendCommand({ type: 'play' });
@@ -62,7 +62,7 @@ function movePosition(session: VideoSession, targetSeconds: number): number {
   return positionSeconds;
 }
 
-export function seek(session: VideoSession, targetSeconds: number): void {
+export function seekToTime(session: VideoSession, targetSeconds: number): void {
   session.sendCommand({
     type: 'seek',
     timeSeconds: movePosition(session, targetSeconds),
@@ -77,7 +77,7 @@ export function playFrom(session: VideoSession, targetSeconds: number): void {
 }
 
 /** Inside a loop, skipping over either boundary goes to A. */
-export function skip(session: VideoSession, direction: 1 | -1): void {
+export function skipInterval(session: VideoSession, direction: 1 | -1): void {
   const positionSeconds = estimatePosition(session);
   const targetSeconds = positionSeconds + direction * SKIP_SECONDS;
   const loop = selectEnabledLoop(session.state);
@@ -85,7 +85,7 @@ export function skip(session: VideoSession, direction: 1 | -1): void {
     loop !== null &&
     positionSeconds >= loop.startSeconds &&
     (targetSeconds < loop.startSeconds || targetSeconds >= loop.endSeconds);
-  seek(session, isLeavingLoop ? loop.startSeconds : targetSeconds);
+  seekToTime(session, isLeavingLoop ? loop.startSeconds : targetSeconds);
 }
 
 export function returnToVideo(session: VideoSession): void {

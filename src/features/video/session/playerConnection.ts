@@ -46,7 +46,7 @@ export function connectPlayer(
   let isOpen = true;
   const send = (command: PlayerCommand) =>
     injectJavaScript(formatCommandScript(command));
-  const loadTimer = setTimeout(() => fail('timeout'), LOAD_TIMEOUT_MS);
+  const loadTimer = setTimeout(() => reportFailure('timeout'), LOAD_TIMEOUT_MS);
   const unsubscribe = session.store.subscribe((state, previous) => {
     if (state.isReady && previous.isReady) {
       getSettingCommands(state, previous).forEach(send);
@@ -69,7 +69,7 @@ export function connectPlayer(
     });
   }
 
-  function fail(failure: PlayerFailure): void {
+  function reportFailure(failure: PlayerFailure): void {
     if (isOpen) {
       close();
       session.setState({ failure });
@@ -97,7 +97,7 @@ export function connectPlayer(
         session.setState({ availableRates: event.availableRates });
         break;
       case 'error':
-        fail(FAILURES_BY_ERROR_CODE[event.code] ?? 'playback');
+        reportFailure(FAILURES_BY_ERROR_CODE[event.code] ?? 'playback');
         break;
     }
   }
@@ -109,11 +109,11 @@ export function connectPlayer(
         handleEvent(event);
       }
     },
-    handleLoadError: () => fail('playback'),
+    handleLoadError: () => reportFailure('playback'),
     handleProcessTermination() {
       const { processRestartCount, mountKey } = session.state;
       if (processRestartCount >= MAX_PROCESS_RESTART_COUNT) {
-        fail('playback');
+        reportFailure('playback');
       } else if (isOpen) {
         close();
         session.setState({

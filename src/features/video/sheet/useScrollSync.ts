@@ -19,7 +19,7 @@ const SCROLL_DURATION_MS = 260;
 /** A shorter move is a step through a long section, and so is not eased. */
 const MIN_JUMP_DISTANCE = 24;
 
-function isFollowing(state: VideoState): boolean {
+function isScrollSyncActive(state: VideoState): boolean {
   return selectCanScrollSync(state) && !state.isScrollSyncSuspended;
 }
 
@@ -71,7 +71,7 @@ export function useScrollSync(
 
   useEffect(() => {
     let lastTarget: number | null = null;
-    let settleTimer: ReturnType<typeof setTimeout> | undefined;
+    let remeasureTimer: ReturnType<typeof setTimeout> | undefined;
 
     function scrollToPosition(state: VideoState): void {
       const list = listRef.current;
@@ -93,8 +93,8 @@ export function useScrollSync(
         }),
       );
       // Rows that were off screen had estimated heights, so the target can move.
-      clearTimeout(settleTimer);
-      settleTimer = setTimeout(
+      clearTimeout(remeasureTimer);
+      remeasureTimer = setTimeout(
         () => scrollToPosition(state),
         2 * SCROLL_DURATION_MS,
       );
@@ -102,13 +102,13 @@ export function useScrollSync(
 
     function stopScrolling(): void {
       lastTarget = null;
-      clearTimeout(settleTimer);
+      clearTimeout(remeasureTimer);
       cancelAnimation(offset);
     }
 
     const unsubscribe = session?.store.subscribe((state, previous) => {
-      if (!isFollowing(state)) {
-        if (isFollowing(previous)) {
+      if (!isScrollSyncActive(state)) {
+        if (isScrollSyncActive(previous)) {
           stopScrolling();
         }
         return;
@@ -117,7 +117,8 @@ export function useScrollSync(
         lastTarget = null;
       }
       // Opening a song leaves it at the top; only playback and the user move it.
-      const isSwitchedOn = !isFollowing(previous) && previous.isPlayerAvailable;
+      const isSwitchedOn =
+        !isScrollSyncActive(previous) && previous.isPlayerAvailable;
       if (isSwitchedOn || state.positionSeconds !== previous.positionSeconds) {
         scrollToPosition(state);
       }

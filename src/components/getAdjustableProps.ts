@@ -15,7 +15,8 @@ export function getAdjustableProps(
 ): ViewProps {
   return {
     accessible: true,
-    role: 'slider',
+    // iOS gives `role="slider"` no adjustable trait.
+    accessibilityRole: 'adjustable',
     'aria-label': label,
     // Android accepts only integers.
     'aria-valuemin': Math.floor(min),
