@@ -25,7 +25,6 @@ const PAGE_SIZE = 200;
 const ARCHIVE_TABLES = [
   'playlist_entries',
   'playlists',
-  'song_search',
   'song_contents',
   'songs',
 ];
@@ -94,12 +93,26 @@ export async function exportArchive(
   };
 }
 
+/** DELETE would tokenize every indexed row again, which takes as long as indexing it. */
+async function createClearIndexStatements(
+  database: Database,
+): Promise<SqlStatement[]> {
+  const [table] = await database.queryRows<{ sql: string }>(
+    "SELECT sql FROM sqlite_master WHERE name = 'song_search'",
+  );
+  if (!table) {
+    throw new Error('sqlite_master has no table song_search');
+  }
+  return [['DROP TABLE song_search'], [table.sql]];
+}
+
 /** Replaces all data and the search index in one transaction, after the last `onPage`. */
 export async function replaceArchive(
   database: Database,
   { songs, playlists, entries, settings }: Archive,
   onPage?: PageCallback,
 ): Promise<void> {
+  const clearIndexStatements = await createClearIndexStatements(database);
   const songStatements: SqlStatement[] = [];
   for (let startIndex = 0; startIndex < songs.length; startIndex += PAGE_SIZE) {
     const page = songs.slice(startIndex, startIndex + PAGE_SIZE);
@@ -107,6 +120,7 @@ export async function replaceArchive(
     await onPage?.(startIndex + page.length);
   }
   await database.executeBatch([
+    ...clearIndexStatements,
     ...ARCHIVE_TABLES.map((table): SqlStatement => [`DELETE FROM ${table}`]),
     ...songStatements,
     ...playlists.map(createInsertPlaylistStatement),
