@@ -4,6 +4,7 @@ import { registerApp } from '../../src/registerApp';
 import { fonts } from '../../src/theme/tokens';
 import { checkIsArchiveEmpty, loadSamples } from '../samples/loadSamples';
 import { seedArchive, type ArchiveSeed } from '../seedArchive';
+import { blockGhostClicks } from './blockGhostClicks';
 import {
   createPreviewServices,
   saveDatabaseFile,
@@ -43,6 +44,7 @@ async function startPreview(): Promise<void> {
     flushDatabase: () => saveDatabaseFile(database),
   };
 
+  blockGhostClicks();
   performance.mark('app-start');
   AppRegistry.runApplication(registerApp(services), {
     rootTag: document.getElementById('app'),

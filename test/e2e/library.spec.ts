@@ -136,3 +136,16 @@ test('a row shows the new offset after returning from its song', async ({
 
   await expect(getSongRow(page, 'Alpha')).toContainText('C#');
 });
+
+test('the tap that opens a song presses nothing on its screen', async ({
+  page,
+}) => {
+  await openApp(page, { songs: [{ title: 'Alpha' }] });
+  await page.evaluate(() =>
+    addEventListener('click', () => (window.hasClicked = true), true),
+  );
+
+  await openSong(page, 'Alpha');
+
+  expect(await page.evaluate(() => window.hasClicked)).toBeUndefined();
+});

@@ -2,6 +2,12 @@ import { create } from 'zustand';
 
 type Write = () => Promise<void>;
 
+export class FailedWritesError extends Error {
+  constructor() {
+    super('The database lacks writes that await a retry');
+  }
+}
+
 /** The writes that await Retry, by key. */
 export const useFailedWrites = create<Record<string, Write>>(() => ({}));
 

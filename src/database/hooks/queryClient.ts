@@ -4,6 +4,8 @@ import { notifyManager, QueryClient } from '@tanstack/react-query';
 export const LISTS_KEY = 'lists';
 
 export function createQueryClient(): QueryClient {
+  // The default scheduler is a timer, which delays each change by up to a frame.
+  notifyManager.setScheduler(callback => queueMicrotask(callback));
   return new QueryClient({
     defaultOptions: {
       // The archive is local, and only this app writes to it.
@@ -26,6 +28,6 @@ export async function resetAllQueries(queryClient: QueryClient): Promise<void> {
     .getQueryCache()
     .getAll()
     .forEach(query => query.reset());
-  await new Promise<void>(resolve => notifyManager.schedule(resolve));
+  await new Promise<void>(resolve => setTimeout(resolve));
   await queryClient.refetchQueries({ type: 'active' });
 }

@@ -41,6 +41,16 @@ export function useSong(songId: string): UseQueryResult<Song | null> {
   return useQuery(getSongQueryOptions(useServices().database, songId));
 }
 
+/** Returns a function that loads a song, so that its screen needs no loading state. It never rejects. */
+export function usePrefetchSong(): (songId: string) => Promise<void> {
+  const { database } = useServices();
+  const queryClient = useQueryClient();
+  return useCallback(
+    songId => queryClient.prefetchQuery(getSongQueryOptions(database, songId)),
+    [database, queryClient],
+  );
+}
+
 export type UpdateSongPreferences = (
   getChanges: (song: Song) => Partial<SongPreferences>,
 ) => void;

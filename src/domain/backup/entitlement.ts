@@ -24,7 +24,8 @@ export function getSubscription(
 ): Subscription {
   const expiresAt =
     entitlement.expiresAt === null ? null : parseISO(entitlement.expiresAt);
-  if (entitlement.backupActive) {
+  // A cached entitlement can outlive its expiry.
+  if (entitlement.backupActive && (expiresAt === null || expiresAt > now)) {
     return { status: 'active', expiresAt };
   }
   if (expiresAt === null) {

@@ -1,5 +1,6 @@
 import { ApiError, type ApiErrorCode } from '../../api/ApiError';
 import { describeApiError } from '../../api/describeApiError';
+import { FailedWritesError } from '../../database/hooks/failedWrites';
 import { RESTORE_PERIOD_DAYS } from '../../domain/backup/entitlement';
 import {
   CorruptPayloadError,
@@ -94,6 +95,14 @@ export function describeAccountError(
   }
   if (error instanceof PayloadTooLargeError) {
     return describeOversize(error);
+  }
+  if (error instanceof FailedWritesError) {
+    return {
+      title: 'A change isn’t saved yet',
+      message:
+        'The backup would miss it. Check that the device has free storage.',
+      isRetryable: true,
+    };
   }
   if (error instanceof NewerPayloadError) {
     return NEWER_BACKUP_FAILURE;

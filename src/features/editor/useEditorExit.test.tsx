@@ -147,4 +147,21 @@ describe('draft', () => {
 
     expect(await screen.findByLabelText('Title')).toHaveDisplayValue('');
   });
+
+  it('is kept when the editor fails to read it', async () => {
+    const { services } = await createTestServices();
+    const { keyValueStore } = services;
+    const draft = createFields({ title: 'Paper Boat', author: '', body: '' });
+    await keyValueStore.setItem(getDraftKey({}), JSON.stringify(draft));
+    const getItem = jest
+      .spyOn(keyValueStore, 'getItem')
+      .mockRejectedValue(new Error('I/O error'));
+    mountApp(services);
+
+    await pressButton('New song');
+    await screen.findByLabelText('Title');
+
+    getItem.mockRestore();
+    expect(await readDraft(keyValueStore, {})).toEqual(draft);
+  });
 });

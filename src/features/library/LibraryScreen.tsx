@@ -11,6 +11,7 @@ import { LoadingState } from '../../components/LoadingState';
 import { NoMatches } from '../../components/NoMatches';
 import { SearchField } from '../../components/SearchField';
 import { TabTitle } from '../../components/TabTitle';
+import { usePrefetchSong } from '../../database/hooks/useSong';
 import { useSongSearch } from '../../database/hooks/useSongSearch';
 import { useSongSummaries } from '../../database/hooks/useSongSummaries';
 import type { SongSummary } from '../../domain/song';
@@ -27,9 +28,13 @@ export function LibraryScreen(): ReactNode {
   const [searchText, setSearchText] = useState('');
   const search = useSongSearch(searchText);
   const [songToDelete, setSongToDelete] = useState<SongSummary | null>(null);
+  const prefetchSong = usePrefetchSong();
   const openSong = useCallback(
-    (song: SongSummary) => navigation.navigate('Song', { songId: song.id }),
-    [navigation],
+    async ({ id: songId }: SongSummary) => {
+      await prefetchSong(songId);
+      navigation.navigate('Song', { songId });
+    },
+    [navigation, prefetchSong],
   );
   const hasSongs = Boolean(songs.data?.length);
   const areLabelsHidden = hasSongs && isCompact;

@@ -7,6 +7,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { SwipeableRow } from '../../components/SwipeableRow';
 import { Text } from '../../components/Text';
 import { useEntryActions } from '../../database/hooks/usePlaylists';
+import { usePrefetchSong } from '../../database/hooks/useSong';
 import { formatCount } from '../../domain/formatCount';
 import type { PlaylistDetail, PlaylistItem } from '../../domain/playlist';
 import { createStylesHook } from '../../theme/ThemeProvider';
@@ -28,6 +29,7 @@ export function PlaylistDetailView({
 }: PlaylistDetailViewProps): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
+  const prefetchSong = usePrefetchSong();
   const { gutter } = useLayout();
   const actions = useEntryActions(playlist);
   const playlistId = playlist.id;
@@ -53,9 +55,10 @@ export function PlaylistDetailView({
         <SwipeableRow
           itemId={item.id}
           label={`${item.title}, ${item.author}`}
-          onPress={() =>
-            navigation.navigate('Song', { songId: item.songId, playlistId })
-          }
+          onPress={async () => {
+            await prefetchSong(item.songId);
+            navigation.navigate('Song', { songId: item.songId, playlistId });
+          }}
           actionLabel="Remove"
           onAction={() => actions.remove(item)}
           isSwipeEnabled={!isDragged}

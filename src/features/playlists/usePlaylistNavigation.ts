@@ -1,6 +1,9 @@
-import { useQueries, useQueryClient } from '@tanstack/react-query';
+import { useQueries } from '@tanstack/react-query';
 import { usePlaylistDetail } from '../../database/hooks/usePlaylists';
-import { getSongQueryOptions } from '../../database/hooks/useSong';
+import {
+  getSongQueryOptions,
+  usePrefetchSong,
+} from '../../database/hooks/useSong';
 import type { PlaylistDetail } from '../../domain/playlist';
 import { useServices } from '../../services/Services';
 
@@ -18,7 +21,7 @@ export function usePlaylistNavigation(
   onShowSong: (songId: string) => void,
 ): PlaylistNavigation | null {
   const { database } = useServices();
-  const queryClient = useQueryClient();
+  const prefetchSong = usePrefetchSong();
   const playlist = usePlaylistDetail(playlistId).data;
   const items = playlist?.items ?? [];
   const currentIndex = items.findIndex(item => item.songId === songId);
@@ -36,9 +39,7 @@ export function usePlaylistNavigation(
   async function showSongAt(index: number): Promise<void> {
     const item = items[index];
     if (item) {
-      await queryClient.prefetchQuery(
-        getSongQueryOptions(database, item.songId),
-      );
+      await prefetchSong(item.songId);
       onShowSong(item.songId);
     }
   }

@@ -6,6 +6,8 @@ interface Point {
 }
 
 const MOVE_COUNT = 12;
+/** A release sooner after the last move starts a fling, and Chromium drops the tap that stops one. */
+const FLING_TIMEOUT_MS = 150;
 
 function waitForFrame(page: Page) {
   return page.evaluate(() => new Promise(requestAnimationFrame));
@@ -69,8 +71,13 @@ export async function setSlider(page: Page, name: string, value: number) {
   const min = Number(await slider.getAttribute('aria-valuemin'));
   const max = Number(await slider.getAttribute('aria-valuemax'));
   const { x, y, width, height } = await getBox(slider);
-  await dragTouch(page, await getCenter(slider), {
-    x: x + (width * (value - min)) / (max - min),
-    y: y + height / 2,
-  });
+  await dragTouch(
+    page,
+    await getCenter(slider),
+    {
+      x: x + (width * (value - min)) / (max - min),
+      y: y + height / 2,
+    },
+    () => page.waitForTimeout(FLING_TIMEOUT_MS),
+  );
 }

@@ -37,6 +37,18 @@ describe('backup', () => {
     expect(user.backup.payload).toEqual(await exportArchive(services.database));
   });
 
+  it('uploads nothing while a change cannot be saved', async () => {
+    const { server } = await renderAccount({ seed });
+    await act(() =>
+      runWrite('settings', () => Promise.reject(new Error('SQLITE_FULL'))),
+    );
+
+    await pressButton('Back up now');
+
+    await expectText('A change isn’t saved yet');
+    expect(server.requestedRoutes).not.toContain('put /backup');
+  });
+
   it('uploads nothing from a fresh device unless the user confirms', async () => {
     const { server } = await renderAccount({ backup: payload });
 

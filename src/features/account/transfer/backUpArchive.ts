@@ -3,6 +3,10 @@ import { ApiError } from '../../../api/ApiError';
 import { getBackupMetadata, uploadBackup } from '../../../api/backupApi';
 import { countSongs, exportArchive } from '../../../database/backupRepository';
 import {
+  FailedWritesError,
+  retryFailedWrites,
+} from '../../../database/hooks/failedWrites';
+import {
   findOverwriteRisk,
   type BackupMetadata,
   type OverwriteRisk,
@@ -56,6 +60,9 @@ export async function backUpArchive(
   context: TransferContext,
 ): Promise<BackupMetadata> {
   const { signal } = context;
+  if (!(await retryFailedWrites())) {
+    throw new FailedWritesError();
+  }
   // The server closes the connection on a refused upload, which would hide the reason.
   const { backupActive, expiresAt } = await getEntitlement(api, signal);
   if (!backupActive) {
