@@ -236,6 +236,17 @@ describe('conversion', () => {
     expect(await getStoredSongs(database)).toMatchObject([{ body }]);
   });
 
+  it('asks only for the author when ChordPro text has a title', async () => {
+    await renderNewSongEditor();
+    await fillFields({ [BODY_LABEL]: '{title: Paper Boat}\n[C]sail' });
+
+    await pressButton('Save');
+    await pressButton('Convert and save');
+
+    expect(await screen.findByText('Enter an author')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Paper Boat');
+  });
+
   it('does not ask again about a body that was saved as it is', async () => {
     const { database } = await renderSongEditor({
       title: 'Alpha',

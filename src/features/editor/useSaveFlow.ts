@@ -87,9 +87,10 @@ export function useSaveFlow({
     // A stored body that is unconverted was already saved as it is.
     const isAnswered = conversion.isDeclined || fields.body === song?.body;
     const convertedFields = isAnswered ? null : convertFields(fields);
+    // Converting can push a body over the size limit.
     if (
       convertedFields === null ||
-      validateFields(convertedFields).content === null
+      validateFields(convertedFields).errors.body
     ) {
       saveFields(fields);
       return;
