@@ -33,7 +33,7 @@ export function Dialog({
   children,
 }: DialogProps): ReactNode {
   const styles = useStyles();
-  const { isCompact } = useLayout();
+  const { isCompact, gutter } = useLayout();
   const insets = useSafeAreaInsets();
   const [closing, setClosing] = useState<{ onHidden?: () => void } | null>(
     null,
@@ -76,7 +76,10 @@ export function Dialog({
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[
               styles.content,
-              isCompact && { paddingBottom: spacing.lg + insets.bottom },
+              isCompact && {
+                paddingHorizontal: gutter,
+                paddingBottom: spacing.lg + insets.bottom,
+              },
             ]}
           >
             {children(close)}

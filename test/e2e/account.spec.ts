@@ -15,6 +15,7 @@ import {
   restartApp,
   test,
 } from './support/app';
+import { VIEWPORTS } from './support/viewports';
 
 const seed = { songs: [{ title: 'Alpha' }] };
 
@@ -98,4 +99,31 @@ test('a deleted account cannot sign in, and its songs stay', async ({
   await expect(getVisibleText(page, 'Wrong e-mail or password')).toBeVisible();
   await openLibrary(page);
   await expect(getSongRow(page, 'Alpha')).toBeVisible();
+});
+
+test('rotating a phone keeps the Delete account dialog and its text', async ({
+  page,
+}) => {
+  await page.setViewportSize(VIEWPORTS.phone);
+  const email = await openNewAccount(page, seed);
+  await getButton(page, 'Delete account').tap();
+  await getInput(page, 'E-mail').fill(email);
+
+  await page.setViewportSize(VIEWPORTS.phoneLandscape);
+
+  // Only the landscape layout has this heading.
+  await expect(
+    page.locator('[role=heading]', { hasText: /^Account$/ }),
+  ).toBeAttached();
+  await expect(getInput(page, 'E-mail')).toHaveValue(email);
+});
+
+test('a tap on the backdrop closes a dialog', async ({ page }) => {
+  await openNewAccount(page, seed);
+  await getButton(page, 'Delete account').tap();
+  await getButton(page, 'Cancel').tap({ trial: true });
+
+  await page.touchscreen.tap(20, 400);
+
+  await expect(getButton(page, 'Cancel')).toBeHidden();
 });

@@ -1,20 +1,22 @@
 import { useMutation } from '@tanstack/react-query';
 import Info from 'lucide-react-native/icons/info';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { FailureNotice } from '../../components/FailureNotice';
 import { Notice } from '../../components/Notice';
 import { ActionRow } from './AccountRows';
 import { BillingFailure } from './BillingFailure';
-import { DeleteAccountDialog } from './DeleteAccountDialog';
 import { describeAccountError } from './describeAccountError';
 import { useBillingAction } from './session/useAccountStatus';
 import { useSessionActions } from './session/useSessionActions';
 
-export function AccountActions({ email }: { email: string }): ReactNode {
+export function AccountActions({
+  onDelete,
+}: {
+  onDelete: () => void;
+}): ReactNode {
   const purchases = useBillingAction('restorePurchases');
   const signOut = useMutation({ mutationFn: useSessionActions().signOut });
-  const [isDeleteDialogOpen, setIsDeleteDialogOpen] = useState(false);
   return (
     <View>
       <ActionRow
@@ -44,17 +46,7 @@ export function AccountActions({ email }: { email: string }): ReactNode {
           onRetry={signOut.mutate}
         />
       )}
-      <ActionRow
-        label="Delete account"
-        color="accent"
-        onPress={() => setIsDeleteDialogOpen(true)}
-      />
-      {isDeleteDialogOpen && (
-        <DeleteAccountDialog
-          accountEmail={email}
-          onClose={() => setIsDeleteDialogOpen(false)}
-        />
-      )}
+      <ActionRow label="Delete account" color="accent" onPress={onDelete} />
     </View>
   );
 }

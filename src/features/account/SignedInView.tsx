@@ -17,6 +17,7 @@ import { useLayout } from '../../theme/useLayout';
 import { AccountActions } from './AccountActions';
 import { ValueRow } from './AccountRows';
 import { BackupActions } from './BackupActions';
+import { DeleteAccountDialog } from './DeleteAccountDialog';
 import { describeAccountError } from './describeAccountError';
 import { formatDate, formatTimestamp } from './formatBackup';
 import { LastBackupSummary } from './LastBackupSummary';
@@ -48,6 +49,7 @@ export function SignedInView({ email }: { email: string }): ReactNode {
   const isOnline = useIsOnline();
   const status = useAccountStatus(isOnline === true);
   const [transferKind, setTransferKind] = useState<TransferKind | null>(null);
+  const [isDeleteDialogOpen, setIsDeleteDialogOpen] = useState(false);
   const subscription = entitlement && getSubscription(entitlement, new Date());
 
   function renderStatusNotice(): ReactNode {
@@ -90,7 +92,11 @@ export function SignedInView({ email }: { email: string }): ReactNode {
       <BackupActions subscription={subscription} onStart={setTransferKind} />
     </View>
   );
+  const accountActions = (
+    <AccountActions onDelete={() => setIsDeleteDialogOpen(true)} />
+  );
 
+  // The dialogs are outside the layout branches, which remount on rotation.
   return (
     <FormPage>
       {isCompact ? (
@@ -105,9 +111,7 @@ export function SignedInView({ email }: { email: string }): ReactNode {
             {values}
           </View>
           {backupActions}
-          <View style={styles.footer}>
-            <AccountActions email={email} />
-          </View>
+          <View style={styles.footer}>{accountActions}</View>
         </>
       ) : (
         <>
@@ -119,7 +123,7 @@ export function SignedInView({ email }: { email: string }): ReactNode {
           </LabeledSection>
           <LabeledSection label="Account">
             {values}
-            <AccountActions email={email} />
+            {accountActions}
           </LabeledSection>
         </>
       )}
@@ -130,6 +134,12 @@ export function SignedInView({ email }: { email: string }): ReactNode {
             setTransferKind(null);
             status.refetch();
           }}
+        />
+      )}
+      {isDeleteDialogOpen && (
+        <DeleteAccountDialog
+          accountEmail={email}
+          onClose={() => setIsDeleteDialogOpen(false)}
         />
       )}
     </FormPage>

@@ -1,4 +1,4 @@
-import { useWindowDimensions } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions } from 'react-native';
 import type { ModalProps } from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { ANIMATION_DURATION_MS } from '../theme/tokens';
@@ -8,7 +8,16 @@ export function useModalProps(onDismiss: () => void): Partial<ModalProps> {
   const { width, height } = useWindowDimensions();
   const durationMs = useReducedMotion() ? 1 : ANIMATION_DURATION_MS;
   return {
-    onBackdropPress: onDismiss,
+    // The default backdrop is a focusable control without a role or a label.
+    customBackdrop: (
+      <Pressable
+        aria-hidden
+        accessible={false}
+        tabIndex={-1}
+        onPress={onDismiss}
+        style={styles.backdrop}
+      />
+    ),
     onBackButtonPress: onDismiss,
     animationInTiming: durationMs,
     animationOutTiming: durationMs,
@@ -21,3 +30,7 @@ export function useModalProps(onDismiss: () => void): Partial<ModalProps> {
     supportedOrientations: ['portrait', 'portrait-upside-down', 'landscape'],
   };
 }
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1, backgroundColor: 'black' },
+});
