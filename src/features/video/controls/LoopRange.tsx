@@ -14,11 +14,16 @@ import { dragLoopBoundary } from '../session/loopActions';
 import { useVideoSession } from '../session/VideoSessionContext';
 import { formatTrackPercent } from './formatTrackPercent';
 import { getAdjustableProps } from '../../../components/getAdjustableProps';
-import type { TimelineDrag } from './useTimelineGesture';
+import {
+  BOUNDARY_OUTER_HIT_SLOP,
+  type TimelineDrag,
+} from './useTimelineGesture';
 
 const RANGE_HEIGHT = 24;
 const BOUNDARY_WIDTH = 2;
 const LABEL_WIDTH = 20;
+const BOUNDARY_INSET =
+  BOUNDARY_OUTER_HIT_SLOP + BOUNDARY_WIDTH / 2 - LABEL_WIDTH;
 
 interface LoopRangeProps {
   /** With equal boundaries, only A has been set. */
@@ -59,7 +64,10 @@ export function LoopRange({
     label: string,
   ) => (
     <View
-      style={[styles.boundary, styles[boundary]]}
+      style={[
+        styles.target,
+        boundary === 'startSeconds' ? styles.startTarget : styles.endTarget,
+      ]}
       {...getAdjustableProps(
         {
           label,
@@ -72,14 +80,16 @@ export function LoopRange({
           dragLoopBoundary(session, boundary, loop[boundary] + direction),
       )}
     >
-      <Text
-        variant="label"
-        color="accent"
-        allowFontScaling={false}
-        style={styles.letter}
-      >
-        {letter}
-      </Text>
+      <View style={[styles.boundary, styles[boundary]]}>
+        <Text
+          variant="label"
+          color="accent"
+          allowFontScaling={false}
+          style={styles.letter}
+        >
+          {letter}
+        </Text>
+      </View>
     </View>
   );
 
@@ -99,18 +109,29 @@ const useStyles = createStylesHook(colors => ({
     height: RANGE_HEIGHT,
     backgroundColor: colors.accentSurface,
   },
+  // Covers the area in which the timeline's gesture drags the boundary.
+  target: {
+    position: 'absolute',
+    pointerEvents: 'none',
+    top: (RANGE_HEIGHT - sizes.touchTarget) / 2,
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+  },
+  startTarget: { left: -BOUNDARY_OUTER_HIT_SLOP },
+  endTarget: { right: -BOUNDARY_OUTER_HIT_SLOP },
   boundary: {
     position: 'absolute',
+    top: (sizes.touchTarget - RANGE_HEIGHT) / 2,
     width: LABEL_WIDTH,
     height: RANGE_HEIGHT,
     borderColor: colors.accent,
   },
   startSeconds: {
-    left: BOUNDARY_WIDTH / 2 - LABEL_WIDTH,
+    left: BOUNDARY_INSET,
     borderRightWidth: BOUNDARY_WIDTH,
   },
   endSeconds: {
-    right: BOUNDARY_WIDTH / 2 - LABEL_WIDTH,
+    right: BOUNDARY_INSET,
     borderLeftWidth: BOUNDARY_WIDTH,
   },
   letter: { marginTop: -spacing.xs, textAlign: 'center', letterSpacing: 0 },

@@ -20,7 +20,7 @@ import { useVideoSession } from '../session/VideoSessionContext';
 export const TRACK_INSET = 8;
 const DRAG_THRESHOLD = 3;
 /** A boundary's target lies mostly outside the loop, so a short loop keeps both. */
-const BOUNDARY_OUTER_HIT_SLOP = 36;
+export const BOUNDARY_OUTER_HIT_SLOP = 36;
 const BOUNDARY_INNER_HIT_SLOP = 12;
 
 export type DragTarget = LoopBoundary | 'playhead';
