@@ -121,12 +121,31 @@ test('keeps playing, at least 200×200 and uncovered, in every window size', asy
     await expect(getButton(page, 'Pause video')).toBeInViewport({
       ratio: 0.99,
     });
-    await expect(getButton(page, 'Start autoscroll')).toBeInViewport({
-      ratio: 1,
-    });
+    await expect(page.getByTestId('sheet')).toBeInViewport();
   }
   await expectPlayerState(page, 'PLAYING');
   expect(getLoadCount()).toBe(1);
+});
+
+test('on a small phone, an open panel replaces the toolbar and not the sheet', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 375, height: 667 });
+  await openVideoSong(page, {
+    study: { loop: { startSeconds: 30, endSeconds: 45, isEnabled: true } },
+  });
+  await playVideo(page);
+
+  await getButton(page, 'Practice controls').tap();
+  await expect(getButton(page, 'Start autoscroll')).toBeHidden();
+  expect(
+    (await getBox(page.getByTestId('sheet'))).height,
+  ).toBeGreaterThanOrEqual(70);
+
+  await getButton(page, 'Practice controls').tap();
+  await expect(getButton(page, 'Start autoscroll')).toBeInViewport({
+    ratio: 1,
+  });
 });
 
 test('transposing and resizing the text show the capo hint and reload nothing', async ({

@@ -22,14 +22,15 @@ import {
 } from './dock/usePlayerLifecycle';
 import { StudyPanel } from './panels/StudyPanel';
 import { retryLoad } from './session/playerConnection';
-import { useVideoSession } from './session/VideoSessionContext';
+import { useVideoSession, useVideoState } from './session/VideoSessionContext';
+import { selectPanel } from './session/videoState';
 import { ResumeScrollSyncButton } from './sheet/ResumeScrollSyncButton';
 
 /** The height, including the toolbar, that the dock leaves to the sheet. */
 const MIN_SHEET_HEIGHT = 140;
-/** On a small phone an open panel may take everything but the toolbar. */
-const TOOLBAR_HEIGHT = 70;
-const SMALL_PHONE_MAX_HEIGHT = 720;
+/** Fits either the toolbar or one line of the sheet. */
+const SMALL_PHONE_MIN_SHEET_HEIGHT = 70;
+const SMALL_PHONE_MAX_HEIGHT = 760;
 
 interface VideoDockProps {
   sections: Section[];
@@ -87,8 +88,19 @@ export function VideoDock({
     isExpanded && problem === null,
     isCovered,
   );
-  const minSheetHeight =
-    window.height > SMALL_PHONE_MAX_HEIGHT ? MIN_SHEET_HEIGHT : TOOLBAR_HEIGHT;
+  const isSmallPhone =
+    (isCompact || isShort) && window.height <= SMALL_PHONE_MAX_HEIGHT;
+  const minSheetHeight = isSmallPhone
+    ? SMALL_PHONE_MIN_SHEET_HEIGHT
+    : MIN_SHEET_HEIGHT;
+  // An open panel takes the toolbar's space, unless its pause button is needed.
+  const isToolbarHidden = useVideoState(
+    state =>
+      isSmallPhone &&
+      isExpanded &&
+      !isAutoscrolling &&
+      selectPanel(state) !== null,
+  );
   const capoHint = formatCapoHint(transpose);
   const panel = (
     <StudyPanel
@@ -154,7 +166,7 @@ export function VideoDock({
           </SheetViewport>
           <ResumeScrollSyncButton />
         </View>
-        {renderToolbar(isCompact || isSidebar)}
+        {!isToolbarHidden && renderToolbar(isCompact || isSidebar)}
       </View>
     </View>
   );
