@@ -29,7 +29,7 @@ export function EmptyState({
       ]}
     >
       <View aria-hidden>{drawing}</View>
-      <View style={styles.column}>
+      <View style={[styles.column, isHorizontal && styles.shrinkable]}>
         <Text role="heading" variant="title" style={styles.centered}>
           {title}
         </Text>
@@ -50,13 +50,18 @@ const styles = StyleSheet.create({
     gap: spacing.xl,
     padding: spacing.lg,
   },
-  horizontal: { flexDirection: 'row', gap: spacing.xxl },
+  horizontal: {
+    flexDirection: 'row',
+    gap: spacing.xxl,
+    paddingVertical: spacing.xs,
+  },
   column: {
     width: '100%',
     maxWidth: 320,
     alignItems: 'center',
     gap: spacing.xs,
   },
+  shrinkable: { flexShrink: 1 },
   centered: { maxWidth: '100%', textAlign: 'center' },
   actions: {
     width: 260,

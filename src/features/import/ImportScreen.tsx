@@ -129,7 +129,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'flex-start',
     gap: spacing.lg,
-    paddingVertical: spacing.md,
+    paddingTop: spacing.md,
   },
   field: { flex: 1 },
   search: { marginTop: spacing.md },

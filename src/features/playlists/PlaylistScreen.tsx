@@ -11,10 +11,10 @@ export function PlaylistScreen({
   route,
 }: RootScreenProps<'Playlist'>): ReactNode {
   const { playlistId } = route.params;
-  const name = usePlaylistDetail(playlistId).data?.name;
+  const { data, isPending } = usePlaylistDetail(playlistId);
   return (
     <Screen>
-      <ScreenHeader title={name ?? ''} />
+      <ScreenHeader title={isPending ? '' : (data?.name ?? 'Playlist')} />
       <PlaylistLoader playlistId={playlistId}>
         {playlist => <PlaylistDetailView playlist={playlist} />}
       </PlaylistLoader>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { Text } from '../../components/Text';
 import { formatOffset } from '../../domain/chords/offset';
 import type { TranspositionSuggestion } from '../../domain/sheet/suggestTransposition';
@@ -20,6 +20,11 @@ export function SuggestionSummary({
   const chords = suggestion.chords.slice(0, MAX_TABLE_CHORD_COUNT);
   const rowCount = Math.ceil(chords.length / MAX_COLUMN_COUNT);
   const columnCount = Math.ceil(chords.length / rowCount);
+  const emptyCellCount = rowCount * columnCount - chords.length;
+  const cellStyle: StyleProp<ViewStyle> = [
+    styles.cell,
+    { width: `${Math.floor(100 / columnCount)}%` },
+  ];
   return (
     <>
       <Text variant="label" color="textSecondary">
@@ -46,11 +51,7 @@ export function SuggestionSummary({
             accessible
             role="group"
             aria-label={`${original} becomes ${transposed}`}
-            style={[
-              styles.cell,
-              { width: `${Math.floor(100 / columnCount)}%` },
-              !isPlayable && styles.unplayable,
-            ]}
+            style={[cellStyle, !isPlayable && styles.unplayable]}
           >
             <Text variant="mono" color="textSecondary">
               {original}
@@ -63,6 +64,9 @@ export function SuggestionSummary({
               {transposed}
             </Text>
           </View>
+        ))}
+        {Array.from({ length: emptyCellCount }, (_, index) => (
+          <View key={index} style={cellStyle} />
         ))}
       </View>
     </>
