@@ -3,6 +3,7 @@ import {
   getSongRow,
   getVisibleText,
   openApp,
+  openTab,
 } from '../e2e/support/app';
 import { swipe } from '../e2e/support/touch';
 import { LONG_TEXT_SONGS } from '../fixtures/longTextSongs';
@@ -14,6 +15,10 @@ captureState('library', page => openApp(page, 'sample'));
 
 captureState('library-long-text', page =>
   openApp(page, { songs: LONG_TEXT_SONGS }),
+);
+
+captureState('library-long-title', page =>
+  openApp(page, { songs: LONG_TEXT_SONGS.slice(0, 3) }),
 );
 
 captureState('library-search', async page => {
@@ -45,4 +50,17 @@ captureState('archive-unreadable', async page => {
   });
   await page.goto('/');
   await getButton(page, 'Retry').waitFor();
+});
+
+captureState('error-boundary', async page => {
+  await openApp(page, 'sample');
+  await getSongRow(page, 'Danny Boy').waitFor();
+  // React throws when it renders an object as a playlist's name.
+  await page.evaluate(() => {
+    Object.assign(window.preview.services.database, {
+      queryRows: async () => [{ id: 'malformed', name: {} }],
+    });
+  });
+  await openTab(page, 'Playlists');
+  await getVisibleText(page, 'Something went wrong').waitFor();
 });

@@ -115,6 +115,18 @@ captureState('playlist-unreadable', async page => {
   await getSongRow(page, 'Campfire').tap();
 });
 
+captureState('playlist-gone', async page => {
+  await openSampleList(page);
+  await getSongRow(page, 'Campfire').waitFor();
+  await page.evaluate(() =>
+    window.preview.services.database.executeBatch([
+      ["UPDATE playlists SET deleted_at = updated_at WHERE name = 'Campfire'"],
+    ]),
+  );
+  await getSongRow(page, 'Campfire').tap();
+  await getVisibleText(page, 'This playlist is gone').waitFor();
+});
+
 captureState('playlist-empty', async page => {
   await openApp(page, createPlaylistSeed([]));
   await openPlaylist(page);
