@@ -89,6 +89,7 @@ export function SheetList({
       onScroll={recordAnchor}
       onCommitLayoutEffect={restoreAnchor}
       contentContainerStyle={styles.content}
+      ListEmptyComponentStyle={styles.empty}
       ListHeaderComponent={
         notes === '' ? null : (
           <SectionFrame
@@ -112,6 +113,7 @@ export function SheetList({
 }
 
 const styles = StyleSheet.create({
-  content: { paddingTop: spacing.md, paddingBottom: spacing.xxl },
+  content: { flexGrow: 1, paddingTop: spacing.md, paddingBottom: spacing.xxl },
+  empty: { flexGrow: 1 },
   notes: { paddingTop: spacing.xxs },
 });
