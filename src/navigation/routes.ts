@@ -10,6 +10,7 @@ export type HomeTabParams = {
 
 export type RootStackParams = {
   Home: NavigatorScreenParams<HomeTabParams> | undefined;
+  /** `songId` is the song that opens first; the screen then moves through the playlist. */
   Song: { songId: string; playlistId?: string };
   Playlist: { playlistId: string };
   AddSongs: { playlistId: string };

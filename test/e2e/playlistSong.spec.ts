@@ -9,19 +9,23 @@ import {
   test,
 } from './support/app';
 import { createVideoSong } from '../fixtures/videoSongs';
+import { getField } from './support/editor';
 import {
   createNumberedSongs,
   getCurrentPanelEntry,
   getEntryTitles,
+  getHeading,
+  getNeighborSheets,
   getScrollOffset,
+  getSheetOffset,
   openPlaylistSong,
+  SWIPE_DISTANCE,
   swipeSheet,
+  swipeTo,
 } from './support/playlists';
 import { getBox, swipe } from './support/touch';
 import { expectPlayerState, getPlayerFrame, playVideo } from './support/video';
 import { VIEWPORTS } from './support/viewports';
-
-const SWIPE_DISTANCE = 200;
 
 const createBody = (word: string) => `[C]${word} ${word} ${word}\n`.repeat(60);
 const SONGS = [
@@ -44,25 +48,14 @@ function createSongsWithTab(columnCount: number) {
   ];
 }
 
-const getTitle = (page: Page, name: string) =>
-  page.getByRole('heading', { name, exact: true });
-const getSheetOffset = async (page: Page) =>
-  (await getScrollOffset(page.getByTestId('sheet'))).y;
-
-async function swipeTo(page: Page, direction: 'left' | 'right', title: string) {
-  await swipeSheet(
-    page,
-    direction === 'left' ? -SWIPE_DISTANCE : SWIPE_DISTANCE,
-  );
-  await expect(getTitle(page, title)).toBeVisible();
-}
-
 /** Records, for every frame, whether lyrics are visible and how far the sheet is shifted. */
 async function recordFrames(page: Page) {
   await page.evaluate(() => {
     window.frameLog = [];
     const recordFrame = () => {
-      const area = document.querySelector('[data-testid=song-swipe-area]');
+      const area = document.querySelector(
+        '[data-testid=current-song] [data-testid=song-swipe-area]',
+      );
       const line = area?.querySelector('[role=group]');
       window.frameLog.push({
         hasLyrics: line?.checkVisibility({ opacityProperty: true }) ?? false,
@@ -118,7 +111,7 @@ test('no frame is empty during a swipe or a jump', async ({ page }) => {
     [...SONGS, { title: 'D', body: createBody('delta') }],
     'A',
   );
-  await expect(getChords(page).first()).toBeVisible();
+  await expect(getNeighborSheets(page)).toHaveCount(1);
   const getFrames = await recordFrames(page);
 
   await swipeTo(page, 'left', 'B');
@@ -148,6 +141,18 @@ test('the next song starts at its top with its own offset, size and speed, witho
   );
   await expect(getButton(page, /Start autoscroll/)).toBeVisible();
   expect(await getSheetOffset(page)).toBe(0);
+});
+
+test('an edit after a swipe returns to the edited song', async ({ page }) => {
+  await openPlaylistSong(page, SONGS, 'A');
+  await swipeTo(page, 'left', 'B');
+  await getButton(page, 'Edit song').tap();
+  await getField(page, 'Title').fill('B2');
+
+  await getButton(page, 'Save').tap();
+
+  await expect(getHeading(page, 'B2')).toBeVisible();
+  await expect(getCurrentPanelEntry(page)).toHaveText('B2');
 });
 
 test('a swipe stops the video', async ({ page }) => {
@@ -269,7 +274,7 @@ test.describe('small phone', () => {
     await getButton(page.getByTestId('playlist-panel'), 'A, Traditional').tap();
 
     await expect(page.getByTestId('playlist-panel')).toHaveCount(0);
-    await expect(getTitle(page, 'A')).toBeVisible();
+    await expect(getHeading(page, 'A')).toBeVisible();
   });
 
   test('opening the panel pauses the video', async ({ page }) => {

@@ -11,7 +11,10 @@ import {
 import {
   createPlaylistSeed,
   getDragHandle,
+  getNeighborSheets,
   openPlaylist,
+  SWIPE_DISTANCE,
+  swipeSheet,
 } from '../e2e/support/playlists';
 import { getCenter, swipe } from '../e2e/support/touch';
 import { LONG_TEXT_SONGS } from '../fixtures/longTextSongs';
@@ -164,6 +167,13 @@ captureState('add-songs-empty-library', async page => {
 captureState('playlist-song', async page => {
   await openSampleSet(page);
   await openSong(page, 'House of the Rising Sun');
+});
+
+captureState('playlist-song-swiped', async page => {
+  await openSampleSet(page);
+  await openSong(page, 'House of the Rising Sun');
+  await getNeighborSheets(page).first().waitFor();
+  await swipeSheet(page, SWIPE_DISTANCE);
 });
 
 captureState('playlist-song-panel', async page => {

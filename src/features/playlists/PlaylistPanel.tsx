@@ -85,7 +85,6 @@ const PanelContent = memo(function PanelContent({
               <PlaylistItemText
                 item={item}
                 index={index}
-
                 color={isCurrent ? 'background' : undefined}
               />
             </Pressable>

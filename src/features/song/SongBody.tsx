@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAnimatedRef } from 'react-native-reanimated';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { FretboardDrawing } from '../../components/FretboardDrawing';
 import { SheetList, type SheetListRef } from '../../components/sheet/SheetList';
-import type { ChordSheet } from '../../domain/sheet/types';
+import { parseSheet } from '../../domain/sheet/parseSheet';
+import { transposeSheet } from '../../domain/sheet/transposeSheet';
 import type { Song } from '../../domain/song';
 import { useLayout } from '../../theme/useLayout';
 import { useSongVideoSession } from '../video/session/useSongVideoSession';
@@ -22,8 +23,8 @@ import { useAutoscroll } from './useAutoscroll';
 
 interface SongBodyProps {
   song: Song;
-  /** The song's body at its current offset. */
-  sheet: ChordSheet;
+  /** False while the body is mounted ahead of a swipe. */
+  isActive: boolean;
   isInPlaylist: boolean;
   /** Whether a dialog or panel is drawn over the body. */
   isCovered: boolean;
@@ -31,16 +32,21 @@ interface SongBodyProps {
   wrapSheet: (sheet: ReactNode) => ReactNode;
 }
 
-/** Everything below the header. It is mounted anew for each song. */
+/** Everything below the header. It is mounted anew for each visit to a song. */
 export function SongBody({
   song,
-  sheet,
+  isActive,
   isInPlaylist,
   isCovered,
   wrapSheet,
 }: SongBodyProps): ReactNode {
   const navigation = useNavigation();
   const { isCompact } = useLayout();
+  const storedSheet = useMemo(() => parseSheet(song.body), [song.body]);
+  const sheet = useMemo(
+    () => transposeSheet(storedSheet, song.transpose),
+    [storedSheet, song.transpose],
+  );
   const listRef = useAnimatedRef<SheetListRef>();
   const autoscroll = useAutoscroll(listRef, song.scrollSpeed);
   const session = useSongVideoSession(song);
@@ -103,6 +109,7 @@ export function SongBody({
       <VideoDock
         sections={sheet.sections}
         transpose={song.transpose}
+        isActive={isActive}
         isInPlaylist={isInPlaylist}
         isCovered={isCovered}
         isAutoscrolling={autoscroll.isRunning}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
@@ -16,13 +16,14 @@ export function SongScreen({
   route,
   navigation,
 }: RootScreenProps<'Song'>): ReactNode {
-  const { songId, playlistId } = route.params;
+  // A swipe changes this state and not the route, so Back returns to the
+  // playlist in one step and the navigator does not render.
+  const [songId, setSongId] = useState(route.params.songId);
   const song = useSong(songId);
-  // The route is updated, not pushed, so Back returns to the playlist in one step.
   const playlistNavigation = usePlaylistNavigation(
-    playlistId,
+    route.params.playlistId,
     songId,
-    nextSongId => navigation.setParams({ songId: nextSongId }),
+    setSongId,
   );
   useWakeLock();
 

@@ -1,18 +1,15 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { parseSheet } from '../../domain/sheet/parseSheet';
-import { transposeSheet } from '../../domain/sheet/transposeSheet';
 import type { Song } from '../../domain/song';
 import { useLayout } from '../../theme/useLayout';
 import { PlaylistButton } from '../playlists/PlaylistButton';
 import { PlaylistDrawer } from '../playlists/PlaylistDrawer';
 import { PlaylistPanel } from '../playlists/PlaylistPanel';
-import { SongSwipeArea } from '../playlists/SongSwipeArea';
 import type { PlaylistNavigation } from '../playlists/usePlaylistNavigation';
 import { HintDialog } from './HintDialog';
 import { ExportFailureDialog, SongActions } from './SongActions';
-import { SongBody } from './SongBody';
 import { SongHeader } from './SongHeader';
+import { SongStack } from './SongStack';
 import { useSongExport } from './useSongExport';
 
 interface SongViewProps {
@@ -29,12 +26,7 @@ export function SongView({
   const [modal, setModal] = useState<'hint' | 'playlist' | null>(null);
   const [isPanelCollapsed, setIsPanelCollapsed] = useState(false);
   const isPanelDocked = isWide && !isPanelCollapsed;
-  const storedSheet = useMemo(() => parseSheet(song.body), [song.body]);
-  const sheet = useMemo(
-    () => transposeSheet(storedSheet, song.transpose),
-    [storedSheet, song.transpose],
-  );
-  const songExport = useSongExport(song, sheet);
+  const songExport = useSongExport(song);
   const closeModal = (): void => setModal(null);
 
   return (
@@ -59,22 +51,13 @@ export function SongView({
         <SongActions song={song} songExport={songExport} />
       </SongHeader>
       <View style={styles.columns}>
-        <View style={styles.body}>
-          <SongBody
-            key={song.id}
-            song={song}
-            sheet={sheet}
-            isInPlaylist={playlistNavigation !== null}
-            isCovered={Boolean(
-              modal ?? songExport.pendingKind ?? songExport.failedKind,
-            )}
-            wrapSheet={content => (
-              <SongSwipeArea playlistNavigation={playlistNavigation}>
-                {content}
-              </SongSwipeArea>
-            )}
-          />
-        </View>
+        <SongStack
+          songId={song.id}
+          playlistNavigation={playlistNavigation}
+          isCovered={Boolean(
+            modal ?? songExport.pendingKind ?? songExport.failedKind,
+          )}
+        />
         {playlistNavigation && isPanelDocked && (
           <PlaylistPanel playlistNavigation={playlistNavigation} />
         )}
@@ -93,5 +76,4 @@ export function SongView({
 
 const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row' },
-  body: { flex: 1 },
 });

@@ -2,7 +2,8 @@ import { useState } from 'react';
 import { createShareEmail } from '../../domain/createShareEmail';
 import { formatSongName } from '../../domain/formatSongName';
 import { createPrintHtml } from '../../domain/print/createPrintHtml';
-import type { ChordSheet } from '../../domain/sheet/types';
+import { parseSheet } from '../../domain/sheet/parseSheet';
+import { transposeSheet } from '../../domain/sheet/transposeSheet';
 import type { Song } from '../../domain/song';
 import { useServices } from '../../services/Services';
 
@@ -16,8 +17,8 @@ export interface SongExport {
   dismissFailure: () => void;
 }
 
-/** Prints or shares the song. `sheet` is its body at the current offset. */
-export function useSongExport(song: Song, sheet: ChordSheet): SongExport {
+/** Prints or shares the song at its current offset. */
+export function useSongExport(song: Song): SongExport {
   const { printService, shareService } = useServices();
   const [pendingKind, setPendingKind] = useState<ExportKind | null>(null);
   const [failedKind, setFailedKind] = useState<ExportKind | null>(null);
@@ -28,6 +29,7 @@ export function useSongExport(song: Song, sheet: ChordSheet): SongExport {
     }
     setPendingKind(kind);
     try {
+      const sheet = transposeSheet(parseSheet(song.body), song.transpose);
       await (kind === 'print'
         ? printService.printHtml({
             jobName: formatSongName(song),

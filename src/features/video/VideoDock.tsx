@@ -35,6 +35,8 @@ const SMALL_PHONE_MAX_HEIGHT = 760;
 interface VideoDockProps {
   sections: Section[];
   transpose: number;
+  /** False while the song is mounted ahead of a swipe; it then has no player. */
+  isActive: boolean;
   isInPlaylist: boolean;
   isCovered: boolean;
   isAutoscrolling: boolean;
@@ -49,6 +51,7 @@ interface VideoDockProps {
 export function VideoDock({
   sections,
   transpose,
+  isActive,
   isInPlaylist,
   isCovered,
   isAutoscrolling,
@@ -84,10 +87,11 @@ export function VideoDock({
 
   const isExpanded = isCollapsed === false && !isBanner;
   const isSidebar = isExpanded && layout.arrangement === 'sidebar';
-  const shouldMountPlayer = useShouldMountPlayer(
-    isExpanded && problem === null,
+  const shouldMountPlayer = useShouldMountPlayer({
+    isAvailable: isExpanded && problem === null,
+    isActive,
     isCovered,
-  );
+  });
   const isSmallPhone =
     (isCompact || isShort) && window.height <= SMALL_PHONE_MAX_HEIGHT;
   const minSheetHeight = isSmallPhone

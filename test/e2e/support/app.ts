@@ -39,9 +39,15 @@ export function getButton(scope: Page | Locator, name: string | RegExp) {
   return scope.getByRole('button', { name, exact: true });
 }
 
-/** Screens below the current one stay in the document, so this skips hidden text. */
+/** Screens below the current one, and a song's neighbors in a playlist, stay in the document. */
+export function filterVisible(locator: Locator) {
+  return locator
+    .filter({ visible: true })
+    .and(locator.page().locator(':not([data-testid=neighbor-song] *)'));
+}
+
 export function getVisibleText(page: Page, text: string | RegExp) {
-  return page.getByText(text, { exact: true }).filter({ visible: true });
+  return filterVisible(page.getByText(text, { exact: true }));
 }
 
 export function getSongRow(page: Page, title: string) {
@@ -60,7 +66,7 @@ export async function openTab(page: Page, name: string) {
 }
 
 export function getChords(page: Page) {
-  return page.getByTestId('chord').filter({ visible: true });
+  return filterVisible(page.getByTestId('chord'));
 }
 
 export function setDatabaseFailures(

@@ -1,9 +1,17 @@
 import type { Locator, Page } from '@playwright/test';
 import type { ArchiveSeed, SongSeed } from '../../../dev/seedArchive';
-import { expect, getSongRow, openApp, openSong, openTab } from './app';
+import {
+  expect,
+  filterVisible,
+  getSongRow,
+  openApp,
+  openSong,
+  openTab,
+} from './app';
 import { dragTouch, getBox, getCenter } from './touch';
 
 export const PLAYLIST_NAME = 'Friday';
+export const SWIPE_DISTANCE = 200;
 
 /** A finger that stops before its release starts no fling, during which Chromium drops the next tap. */
 const HOLD_DURATION_MS = 100;
@@ -27,7 +35,7 @@ export function createPlaylistSeed(songs: readonly SongSeed[]): ArchiveSeed {
 export async function openPlaylist(page: Page, name = PLAYLIST_NAME) {
   await openTab(page, 'Playlists');
   await getSongRow(page, name).tap();
-  await expect(page.getByRole('heading', { name, exact: true })).toBeVisible();
+  await expect(getHeading(page, name)).toBeVisible();
 }
 
 /** Starts the app with `songs` as one playlist and opens `title` from it. */
@@ -39,6 +47,10 @@ export async function openPlaylistSong(
   await openApp(page, createPlaylistSeed(songs));
   await openPlaylist(page);
   await openSong(page, title);
+}
+
+export function getHeading(page: Page, name: string) {
+  return page.getByRole('heading', { name, exact: true });
 }
 
 export function getEntryTitles(page: Page) {
@@ -73,12 +85,33 @@ export async function dragRow(page: Page, name: string, targetName: string) {
 /** Drags from the lower part of the sheet, below any tab block at its top. */
 export async function swipeSheet(page: Page, deltaX: number, deltaY = 0) {
   const { x, y, width, height } = await getBox(
-    page.getByTestId('song-swipe-area'),
+    filterVisible(page.getByTestId('song-swipe-area')),
   );
   const from = { x: x + (width - deltaX) / 2, y: y + height * 0.8 };
   await dragTouch(page, from, { x: from.x + deltaX, y: from.y + deltaY }, () =>
     page.waitForTimeout(HOLD_DURATION_MS),
   );
+}
+
+/** Swipes the sheet and waits for the song `title`. */
+export async function swipeTo(
+  page: Page,
+  direction: 'left' | 'right',
+  title: string,
+) {
+  await swipeSheet(
+    page,
+    direction === 'left' ? -SWIPE_DISTANCE : SWIPE_DISTANCE,
+  );
+  await expect(getHeading(page, title)).toBeVisible();
+}
+
+export async function getSheetOffset(page: Page) {
+  return (await getScrollOffset(filterVisible(page.getByTestId('sheet')))).y;
+}
+
+export function getNeighborSheets(page: Page) {
+  return page.getByTestId('neighbor-song').getByTestId('sheet');
 }
 
 export function getScrollOffset(locator: Locator) {

@@ -14,9 +14,7 @@ export function PlayerFrameContent({
   const colors = useColors();
   const mountKey = useVideoState(state => state.mountKey);
   const isReady = useVideoState(state => state.isReady);
-  const isLoading = useVideoState(
-    state => state.isPlayerAvailable && !state.isReady,
-  );
+  const isLoading = useVideoState(state => !state.isHidden && !state.isReady);
   return (
     <View style={styles.content}>
       {isLoading && (

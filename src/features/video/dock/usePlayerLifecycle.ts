@@ -1,10 +1,10 @@
 import { useEffect, useLayoutEffect } from 'react';
+import { useHasTransitionEnded } from '../../../navigation/useHasTransitionEnded';
 import { useIsOnline } from '../../../services/useIsOnline';
 import { setHidden } from '../session/playbackActions';
 import { retryLoad } from '../session/playerConnection';
 import { useVideoSession, useVideoState } from '../session/VideoSessionContext';
 import type { PlayerFailure } from '../session/videoState';
-import { useHasTransitionEnded } from './useHasTransitionEnded';
 import { useIsScreenVisible } from './useIsScreenVisible';
 
 export type VideoProblem = PlayerFailure | 'offline';
@@ -22,17 +22,24 @@ export function useVideoProblem(): VideoProblem | null {
   return isOffline ? 'offline' : failure;
 }
 
+interface PlayerConditions {
+  isAvailable: boolean;
+  isActive: boolean;
+  isCovered: boolean;
+}
+
 /**
  * Keeps the player from playing unseen, and returns whether to mount it. A
  * player that has loaded stays mounted while unavailable, so it need not reload.
  */
-export function useShouldMountPlayer(
-  isAvailable: boolean,
-  isCovered: boolean,
-): boolean {
+export function useShouldMountPlayer({
+  isAvailable,
+  isActive,
+  isCovered,
+}: PlayerConditions): boolean {
   const session = useVideoSession();
-  const isScreenVisible = useIsScreenVisible();
-  const isHidden = !isScreenVisible || isCovered || !isAvailable;
+  const isSongVisible = useIsScreenVisible() && isActive;
+  const isHidden = !isSongVisible || isCovered || !isAvailable;
   const hasTransitionEnded = useHasTransitionEnded();
   const isReady = useVideoState(state => state.isReady);
 
@@ -41,5 +48,5 @@ export function useShouldMountPlayer(
     [session, isAvailable],
   );
   useEffect(() => setHidden(session, isHidden), [session, isHidden]);
-  return isReady || (isAvailable && isScreenVisible && hasTransitionEnded);
+  return isReady || (isAvailable && isSongVisible && hasTransitionEnded);
 }

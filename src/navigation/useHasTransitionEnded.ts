@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import type { RootScreenProps } from '../../../navigation/routes';
+import type { RootScreenProps } from './routes';
 
-/** A song reached within a playlist has no transition, and so no event. */
+/** A component that mounts on an open screen sees no transition, and so no event. */
 const TRANSITION_TIMEOUT_MS = 500;
 
-/** Creating a WebView during the screen's transition makes it drop frames. */
+/** Creating a WebView or many views during the screen's transition makes it drop frames. */
 export function useHasTransitionEnded(): boolean {
   const navigation = useNavigation<RootScreenProps<'Song'>['navigation']>();
   const [hasEnded, setHasEnded] = useState(false);
