@@ -13,8 +13,7 @@ import {
   getDragHandle,
   getNeighborSheets,
   openPlaylist,
-  SWIPE_DISTANCE,
-  swipeSheet,
+  swipeTo,
 } from '../e2e/support/playlists';
 import { getCenter, swipe } from '../e2e/support/touch';
 import { LONG_TEXT_SONGS } from '../fixtures/longTextSongs';
@@ -171,9 +170,9 @@ captureState('playlist-song', async page => {
 
 captureState('playlist-song-swiped', async page => {
   await openSampleSet(page);
-  await openSong(page, 'House of the Rising Sun');
+  await openSong(page, 'Hard Times');
   await getNeighborSheets(page).first().waitFor();
-  await swipeSheet(page, SWIPE_DISTANCE);
+  await swipeTo(page, 'left', 'House of the Rising Sun');
 });
 
 captureState('playlist-song-panel', async page => {
