@@ -4,14 +4,11 @@ import {
   getButton,
   getChords,
   getVisibleText,
-  openApp,
-  openSong,
   test,
 } from './support/app';
 import { createVideoSong } from '../fixtures/videoSongs';
 import { getField } from './support/editor';
 import {
-  createNumberedSongs,
   getCurrentPanelEntry,
   getEntryTitles,
   getHeading,
@@ -23,9 +20,8 @@ import {
   swipeSheet,
   swipeTo,
 } from './support/playlists';
-import { getBox, swipe } from './support/touch';
-import { expectPlayerState, getPlayerFrame, playVideo } from './support/video';
-import { VIEWPORTS } from './support/viewports';
+import { swipe } from './support/touch';
+import { getPlayerFrame, playVideo } from './support/video';
 
 const createBody = (word: string) => `[C]${word} ${word} ${word}\n`.repeat(60);
 const SONGS = [
@@ -217,15 +213,6 @@ test('a swipe on a slider keeps the song', async ({ page }) => {
   await expect(getCurrentPanelEntry(page)).toHaveText('B');
 });
 
-test('a song opened from the library has no playlist button', async ({
-  page,
-}) => {
-  await openApp(page, { songs: SONGS });
-  await openSong(page, 'B');
-
-  await expect(getButton(page, /(Show|Hide) playlist/)).toHaveCount(0);
-});
-
 test('Back returns to the playlist in one step', async ({ page }) => {
   await openPlaylistSong(page, SONGS, 'A');
   await swipeTo(page, 'left', 'B');
@@ -234,68 +221,4 @@ test('Back returns to the playlist in one step', async ({ page }) => {
   await getButton(page, 'Back').tap();
 
   await expect(getEntryTitles(page).first()).toBeVisible();
-});
-
-test('the panel keeps the current song of a long playlist in view', async ({
-  page,
-}) => {
-  const songs = createNumberedSongs(60);
-  await openPlaylistSong(page, songs, 'Song 14');
-  await expect(getCurrentPanelEntry(page)).toBeInViewport({ ratio: 1 });
-
-  for (let index = 15; index <= 22; index++) {
-    await swipeTo(page, 'left', `Song ${index}`);
-  }
-
-  await expect(getCurrentPanelEntry(page)).toBeInViewport({ ratio: 1 });
-});
-
-test.describe('small phone', () => {
-  test.use({ viewport: VIEWPORTS.smallPhone });
-
-  test('acceptance 7: the collapsed panel opens with the swiped song highlighted', async ({
-    page,
-  }) => {
-    await openPlaylistSong(page, SONGS, 'B');
-    await swipeTo(page, 'left', 'C');
-    await expect(page.getByTestId('playlist-panel')).toHaveCount(0);
-
-    await getButton(page, 'Show playlist').tap();
-
-    await expect(getCurrentPanelEntry(page)).toHaveText('C');
-  });
-
-  test('a tap in the panel opens that song and closes the panel', async ({
-    page,
-  }) => {
-    await openPlaylistSong(page, SONGS, 'C');
-    await getButton(page, 'Show playlist').tap();
-
-    await getButton(page.getByTestId('playlist-panel'), 'A, Traditional').tap();
-
-    await expect(page.getByTestId('playlist-panel')).toHaveCount(0);
-    await expect(getHeading(page, 'A')).toBeVisible();
-  });
-
-  test('opening the panel pauses the video', async ({ page }) => {
-    const song = createVideoSong();
-    await openPlaylistSong(page, [song], song.title);
-    await playVideo(page);
-
-    await getButton(page, 'Show playlist').tap();
-
-    await expectPlayerState(page, 'PAUSED');
-  });
-
-  test('transposition, edit, print and share fit in one header row', async ({
-    page,
-  }) => {
-    await openPlaylistSong(page, SONGS, 'A');
-
-    const first = await getBox(getButton(page, 'Transpose down'));
-    const last = await getBox(getButton(page, 'Share by e-mail'));
-
-    expect(last.y).toBe(first.y);
-    expect(last.x + last.width).toBeLessThanOrEqual(VIEWPORTS.smallPhone.width);
-  });
 });

@@ -29,6 +29,7 @@ type ListProps = Pick<
   | 'onLayout'
   | 'onScrollBeginDrag'
   | 'onTouchStart'
+  | 'scrollsToTop'
 >;
 
 interface SheetListProps extends ListProps {

@@ -66,6 +66,8 @@ export function SongBody({
         notes={song.notes}
         fontSize={song.fontSize}
         hasLabelColumn={!isNarrow}
+        // iOS ignores a tap on the status bar if several scroll views claim it.
+        scrollsToTop={isActive}
         RowFrame={session ? SyncedSectionFrame : undefined}
         ListEmptyComponent={
           <EmptyState

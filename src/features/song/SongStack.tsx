@@ -60,7 +60,7 @@ export function SongStack({
   const activeSongId = useDeferredValue(songId);
   const activeNavigation = useDeferredValue(playlistNavigation);
   // No prop keeps a hardware keyboard's focus out of a subtree, so the
-  // neighbors are unmounted for good once the focus reaches one.
+  // neighbors are unmounted permanently after the focus has reached one.
   const [areNeighborsEnabled, setAreNeighborsEnabled] = useState(true);
   const neighborSongIds = useNeighborSongIds(
     areNeighborsEnabled ? activeNavigation : null,
